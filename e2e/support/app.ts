@@ -1,0 +1,77 @@
+import type { Locator, Page } from '@playwright/test';
+import type { Db } from '@/data/database';
+import { type Seed, seed } from '@test/seed';
+import { databaseOf } from './database';
+
+type Name = string | RegExp;
+
+/** The app as a user sees it: only what is visible, found by role and name. */
+export class App {
+  readonly db: Db;
+
+  constructor(readonly page: Page) {
+    this.db = databaseOf(page);
+  }
+
+  /** Opens the app on the given rows. */
+  async open(rows?: Seed): Promise<void> {
+    await this.page.goto('./');
+    await this.page.getByRole('button').first().waitFor();
+    if (!rows) return;
+    await seed(this.db, rows);
+    await this.page.reload();
+    await this.page.getByRole('button').first().waitFor();
+  }
+
+  control(name: Name, role: Parameters<Page['getByRole']>[0] = 'button'): Locator {
+    // The last, since a dialog lies after the screen that it covers.
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  async press(name: Name, role?: Parameters<Page['getByRole']>[0]): Promise<void> {
+    await this.control(name, role).click();
+  }
+
+  async openTab(name: Name): Promise<void> {
+    await this.press(name, 'tab');
+  }
+
+  field(label: Name): Locator {
+    return this.page
+      .getByLabel(label, { exact: true })
+      .and(this.page.locator('input, textarea'))
+      .filter({ visible: true });
+  }
+
+  async fill(fields: Record<string, string>): Promise<void> {
+    for (const [label, text] of Object.entries(fields)) await this.field(label).fill(text);
+  }
+
+  text(text: Name): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  /** The Timeline's entries in the order shown. The list recycles its rows, so DOM order is not it. */
+  async timeline(): Promise<string[]> {
+    return this.page
+      .getByTestId('entry-row')
+      .filter({ visible: true })
+      .evaluateAll((rows) =>
+        rows
+          .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+          .map((row) => (row as HTMLElement).innerText.replace(/\s+/g, ' ')),
+      );
+  }
+
+  /** Presses a button that opens the file chooser, and answers it. */
+  async pickFile(
+    button: Name,
+    name: string,
+    content: string | Buffer,
+    mimeType = 'text/plain',
+  ): Promise<void> {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.press(button);
+    await (await chooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+  }
+}

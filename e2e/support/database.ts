@@ -1,0 +1,41 @@
+import type { BrowserContext, Page } from '@playwright/test';
+import { createDb, type Db } from '@/data/database';
+
+/** Notes the app's SQLite worker as it starts, so that a test can use the same connection. */
+export async function watchDatabase(context: BrowserContext): Promise<void> {
+  await context.addInitScript(`{
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (message?.type === 'exec') self.sqliteWorker = { worker: this, dbId: message.payload.dbId };
+      post.apply(this, arguments);
+    };
+  }`);
+}
+
+/** The database of the running app. The app does not notice writes until it reloads. */
+export function databaseOf(page: Page): Db {
+  return createDb({
+    execute: (sql, bind) =>
+      page.evaluate(
+        (statement) =>
+          new Promise<any>((resolve, reject) => {
+            const { worker, dbId } = (self as any).sqliteWorker;
+            const id = Math.random();
+            const stop = new AbortController();
+            worker.addEventListener(
+              'message',
+              ({ data }: MessageEvent) => {
+                if (data.id !== id) return;
+                stop.abort();
+                if (data.error) reject(new Error(data.error.message));
+                else
+                  resolve({ rows: data.result.resultRows, rowsAffected: data.result.changeCount });
+              },
+              { signal: stop.signal },
+            );
+            worker.postMessage({ id, type: 'exec', payload: { dbId, ...statement } });
+          }),
+        { sql, bind },
+      ),
+  });
+}

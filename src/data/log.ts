@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import type { LogEntry } from '@/domain/entry';
+import { analyseLog, type Analysis } from '@/domain/figures/analysis';
+import type { Vehicle } from '@/domain/vehicle';
+import type { Db } from './database';
+
+type Flag = 0 | 1;
+// prettier-ignore
+type Packed = [
+  LogEntry['id'], LogEntry['type'], number, number, LogEntry['odometerKm'],
+  LogEntry['replacedOdometerKm'], LogEntry['quantity'], Flag, LogEntry['unitPrice'],
+  LogEntry['totalCost'], LogEntry['fuelType'], Flag, Flag, LogEntry['tariffId'],
+  LogEntry['chargeKind'], LogEntry['fee'], LogEntry['solarShare'], LogEntry['socStart'],
+  LogEntry['socEnd'], Flag, LogEntry['co2Kg'], LogEntry['tireSet'], LogEntry['coversMonths'],
+  LogEntry['confirmed'],
+];
+
+const PACKED = sql`json_array(
+  id, type, dateTime, utcOffset, odometerKm,
+  replacedOdometerKm, quantity, quantityEstimated, unitPrice,
+  totalCost, fuelType, fullFill, missedPrevious, tariffId,
+  chargeKind, fee, solarShare, socStart,
+  socEnd, monthlyTotal, co2Kg, tireSet, coversMonths,
+  json(confirmed))`;
+
+function unpack(row: Packed): LogEntry {
+  return {
+    id: row[0],
+    type: row[1],
+    dateTime: row[2],
+    utcOffset: row[3],
+    odometerKm: row[4],
+    replacedOdometerKm: row[5],
+    quantity: row[6],
+    quantityEstimated: row[7] === 1,
+    unitPrice: row[8],
+    totalCost: row[9],
+    fuelType: row[10],
+    fullFill: row[11] === 1,
+    missedPrevious: row[12] === 1,
+    tariffId: row[13],
+    chargeKind: row[14],
+    fee: row[15],
+    solarShare: row[16],
+    socStart: row[17],
+    socEnd: row[18],
+    monthlyTotal: row[19] === 1,
+    co2Kg: row[20],
+    tireSet: row[21],
+    coversMonths: row[22],
+    confirmed: row[23],
+  };
+}
+
+/** A vehicle's whole log. It comes as one JSON text, many times quicker than row by row. */
+export async function readLog(db: Db, vehicleId: string): Promise<LogEntry[]> {
+  const { packed } = await db
+    .selectFrom('Entry')
+    .select(sql<string>`json_group_array(${PACKED})`.as('packed'))
+    .where('vehicleId', '=', vehicleId)
+    .executeTakeFirstOrThrow();
+  return (JSON.parse(packed) as Packed[]).map(unpack);
+}
+
+export async function readAnalysis(db: Db, vehicle: Vehicle): Promise<Analysis> {
+  return analyseLog(vehicle, await readLog(db, vehicle.id));
+}

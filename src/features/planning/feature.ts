@@ -1,0 +1,3 @@
+import type { Feature } from '@/state/feature';
+
+export const planningFeature: Feature = {};

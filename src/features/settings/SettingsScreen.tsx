@@ -1,0 +1,80 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CarFront from 'lucide-react-native/icons/car-front';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Info from 'lucide-react-native/icons/info';
+import PlugZap from 'lucide-react-native/icons/plug-zap';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTexts } from '@/i18n/context';
+import { commonTexts } from '@/i18n/texts/common';
+import { settingsTexts } from '@/i18n/texts/settings';
+import { termTexts } from '@/i18n/texts/terms';
+import type { SlotProps } from '@/state/feature';
+import { useNavigate } from '@/state/routes';
+import { useSession } from '@/state/session';
+import { useChangeSettings } from '@/state/settings';
+import { AppearanceChoices } from '@/ui/AppearanceChoices';
+import { Group, Section } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { UnitSettings } from './UnitSettings';
+
+export function SettingsScreen({ notices }: SlotProps): ReactNode {
+  const texts = useTexts(settingsTexts);
+  const common = useTexts(commonTexts);
+  const { tab } = useTexts(termTexts);
+  const navigation = useNavigate();
+  const { settings } = useSession();
+
+  return (
+    <Screen isTab title={tab.Settings}>
+      <Group>
+        <ListRow
+          glyph={CarFront}
+          title={common.vehicles}
+          onPress={() => navigation.navigate('VehicleList')}
+        />
+        <ListRow
+          glyph={PlugZap}
+          title={texts.tariffs}
+          onPress={() => navigation.navigate('Tariffs')}
+        />
+      </Group>
+      <Section title={texts.data}>
+        <Group>
+          <ListRow
+            glyph={FileDown}
+            title={texts.import}
+            onPress={() => navigation.navigate('Import')}
+          />
+          <ListRow
+            glyph={FileUp}
+            title={texts.exportCsv}
+            onPress={() => navigation.navigate('CsvExport')}
+          />
+          <ListRow
+            glyph={ShieldCheck}
+            title={texts.backup}
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <ListRow
+            glyph={ArchiveRestore}
+            title={texts.restore}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </Group>
+        {notices}
+      </Section>
+      <Section title={texts.appearance}>
+        <AppearanceChoices theme={settings.theme} onChange={useChangeSettings()} />
+      </Section>
+      <Section title={texts.units}>
+        <UnitSettings />
+      </Section>
+      <Group>
+        <ListRow glyph={Info} title={texts.about} onPress={() => navigation.navigate('About')} />
+      </Group>
+    </Screen>
+  );
+}

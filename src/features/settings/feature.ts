@@ -1,0 +1,5 @@
+import type { Feature } from '@/state/feature';
+
+export const settingsFeature: Feature = {
+  tabs: { Settings: async () => (await import('./SettingsScreen')).SettingsScreen },
+};

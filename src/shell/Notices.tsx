@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import type { Slot } from '@/state/feature';
+import { features } from './features';
+
+export function Notices({ slot }: { slot: Slot }): ReactNode {
+  return features.map(({ notices }, index) => {
+    const Notice = notices?.[slot];
+    return Notice && <Notice key={index} />;
+  });
+}

@@ -1,0 +1,45 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { EntryType } from '@/domain/entry';
+
+export type TabRoutes = Record<'Timeline' | 'Statistics' | 'Reminders' | 'Settings', undefined>;
+
+/** Parameters are strings, so that an address can hold them. */
+export interface Routes {
+  /** The tabs, or onboarding while there is no vehicle. */
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  VehicleList: undefined;
+  VehicleEditor: { vehicleId?: string } | undefined;
+  /** `entryId` edits. Otherwise it is a new entry, for the active vehicle unless one is named. */
+  EntryEditor: {
+    entryId?: string;
+    type?: EntryType;
+    vehicleId?: string;
+    note?: string;
+    preset?: 'replacedOdometer';
+  };
+  Tariffs: undefined;
+  TariffEditor: { tariffId?: string } | undefined;
+  LogCheck: undefined;
+  Report: { from?: string; to?: string } | undefined;
+  ChargingStatement: undefined;
+  Import: undefined;
+  CsvExport: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  ReminderEditor: { reminderId?: string } | undefined;
+  RecurringCosts: { vehicleId: string };
+  Tires: { vehicleId: string };
+  MileageBudget: { vehicleId: string };
+  About: undefined;
+}
+
+export type RouteList = { [Name in keyof Routes]: Routes[Name] };
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<RouteList, Name>;
+
+export function useNavigate(): NativeStackNavigationProp<RouteList> {
+  return useNavigation<NativeStackNavigationProp<RouteList>>();
+}

@@ -1,0 +1,69 @@
+import {
+  keepPreviousData,
+  type Query,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, use, useCallback } from 'react';
+import type { Store } from '@/data/store';
+
+export const StoreContext = createContext<Store | null>(null);
+
+export function useStore(): Store {
+  const store = use(StoreContext);
+  if (!store) throw new Error('The database is not open yet.');
+  return store;
+}
+
+/** Reads through the cache, and again after every write. `key` names all that `read` depends on. */
+export function useRead<Data>(
+  key: readonly unknown[],
+  read: (store: Store) => Promise<Data>,
+  options: { enabled?: boolean; gcTime?: number; keepsPrevious?: boolean } = {},
+): UseQueryResult<Data> {
+  const store = useStore();
+  const { keepsPrevious, ...rest } = options;
+  return useQuery({
+    queryKey: key,
+    queryFn: () => read(store),
+    ...(keepsPrevious && { placeholderData: keepPreviousData }),
+    ...rest,
+  });
+}
+
+/** Keys that start with this read a whole log. They wait until the quick reads are on screen. */
+export const WHOLE_LOG = 'wholeLog';
+const PAINT_MS = 60;
+
+export type Write = <Result>(
+  operation: (store: Store) => Promise<Result>,
+  options?: { leavesLog: true },
+) => Promise<Result>;
+
+/**
+ * Runs an operation, and resolves once the screens have reread. With `leavesLog`, which promises
+ * that no entry or vehicle changed, whole logs are not read again.
+ */
+export function useWrite(): Write {
+  const store = useStore();
+  const client = useQueryClient();
+  return useCallback(
+    async (operation, options) => {
+      const result = await operation(store);
+      const wholeLogs = { queryKey: [WHOLE_LOG] };
+      if (!options?.leavesLog) {
+        await client.cancelQueries(wholeLogs);
+        await client.invalidateQueries({ ...wholeLogs, refetchType: 'none' });
+      }
+      const quickReads = { predicate: ({ queryKey }: Query) => queryKey[0] !== WHOLE_LOG };
+      // A first read that began before the write would otherwise be taken for fresh.
+      await client.cancelQueries(quickReads);
+      await client.invalidateQueries(quickReads);
+      const stale = { ...wholeLogs, type: 'active', stale: true } as const;
+      setTimeout(() => void client.refetchQueries(stale, { cancelRefetch: false }), PAINT_MS);
+      return result;
+    },
+    [store, client],
+  );
+}

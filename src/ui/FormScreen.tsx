@@ -1,0 +1,64 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { useTexts } from '@/i18n/context';
+import { commonTexts } from '@/i18n/texts/common';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { useDialogs } from './dialogs';
+import { Screen, type ScreenProps } from './Screen';
+
+export interface FormStatus {
+  isChanged: boolean;
+  isFinished: boolean;
+  /** Why the last try to save did not work. */
+  failure: string | null;
+  submit: () => Promise<void>;
+}
+
+interface Props extends Omit<ScreenProps, 'footer'> {
+  form: FormStatus;
+  /** Where to go once the form is finished. The default is back. */
+  onFinished?: () => void;
+  onDiscard?: () => void;
+}
+
+/** A form with Save above the keyboard. Leaving it with changes asks first. */
+export function FormScreen({ form, onFinished, onDiscard, ...screen }: Props): ReactNode {
+  const texts = useTexts(commonTexts);
+  const navigation = useNavigation();
+  const { confirm } = useDialogs();
+
+  usePreventRemove(form.isChanged && !form.isFinished, ({ data }) => {
+    const { discardTitle: title, discard: action, keepEditing: dismiss } = texts;
+    void confirm({ title, action, dismiss, danger: true }).then((discards) => {
+      if (!discards) return;
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    });
+  });
+
+  return (
+    <>
+      <Screen
+        {...screen}
+        footer={
+          <>
+            {form.failure ? <Banner tone="danger" message={form.failure} /> : null}
+            <Button label={texts.save} onPress={form.submit} />
+          </>
+        }
+      />
+      {form.isFinished && <Leave leave={onFinished ?? (() => navigation.goBack())} />}
+    </>
+  );
+}
+
+/** Leaves once, a tick after the render that lifted the guard. */
+function Leave({ leave }: { leave: () => void }): null {
+  const navigation = useNavigation();
+  useEffect(() => {
+    const timer = setTimeout(() => navigation.isFocused() && leave());
+    return () => clearTimeout(timer);
+  }, [leave, navigation]);
+  return null;
+}

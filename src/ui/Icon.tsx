@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '@/theme/colors';
+import { size } from '@/theme/metrics';
+import { useColors } from './theme';
+
+/** Import each from `lucide-react-native/icons/<name>`; the root would bundle them all. */
+export type Glyph = LucideIcon;
+
+interface Props {
+  glyph: Glyph;
+  color?: ColorName;
+  size?: number;
+}
+
+export function Icon({ glyph: Shape, color = 'text', size: side = size.icon }: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Shape color={colors[color]} size={side} />
+    </View>
+  );
+}

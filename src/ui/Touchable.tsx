@@ -1,0 +1,53 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { size } from '@/theme/metrics';
+import { useDialogs } from './dialogs';
+
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  /** While a returned promise is pending, further presses are ignored. If it fails, that is shown. */
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode | ((isBusy: boolean) => ReactNode);
+}
+
+const TARGET = { minHeight: size.target, minWidth: size.target };
+const TOGGLE_ROLES: unknown[] = ['checkbox', 'radio', 'switch', 'tab'];
+
+export function Touchable({ onPress, style, children, ...rest }: TouchableProps): ReactNode {
+  const { showFailure } = useDialogs();
+  // The ref stops a second tap that arrives before the next render.
+  const running = useRef(false);
+  const [isBusy, setBusy] = useState(false);
+
+  const press = (): void => {
+    if (running.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    running.current = true;
+    setBusy(true);
+    void result.catch(showFailure).finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  };
+  // react-native-web presses only buttons with the space bar.
+  const spaceBar = TOGGLE_ROLES.includes(rest.role) && {
+    onKeyDown(event: { nativeEvent: { key: string }; preventDefault: () => void }) {
+      if (event.nativeEvent.key !== ' ') return;
+      event.preventDefault();
+      press();
+    },
+  };
+
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      {...spaceBar}
+      onPress={press}
+      style={({ pressed }) => [TARGET, style, (pressed || rest.disabled) && { opacity: 0.55 }]}
+    >
+      {typeof children === 'function' ? children(isBusy) : children}
+    </Pressable>
+  );
+}

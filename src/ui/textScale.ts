@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+/** 2 when the owner reads at 200%. */
+export function useTextScale(): number {
+  return useWindowDimensions().fontScale;
+}
