@@ -1,0 +1,65 @@
+import { isFill, type LogEntry } from '../entry';
+import type { Placed } from '../figures/order';
+import { DAY } from '../time';
+import { type Finding, findingAt } from './finding';
+
+const LOOK_BACK = 12;
+/** Metres: the second person may read the odometer only at home. */
+const SAME_PLACE = 10_000;
+
+/** The later of two entries that seem to record the same thing, as typed on two phones. */
+export function findDuplicates(log: readonly Placed[]): Finding[] {
+  const findings: Finding[] = [];
+  const kept: Placed[] = [];
+  for (const placed of log) {
+    const twin = recentTwin(kept, placed);
+    if (twin) {
+      const fix = { action: 'mergeInto', entryId: twin.entry.id } as const;
+      findings.push(findingAt(placed, 'duplicate', { is: 'twin', twin }, [fix]));
+    } else kept.push(placed);
+  }
+  return findings;
+}
+
+function recentTwin(earlier: readonly Placed[], placed: Placed): Placed | undefined {
+  for (let back = 1; back <= LOOK_BACK; back++) {
+    const other = earlier[earlier.length - back];
+    if (!other || placed.localTime - other.localTime > 2 * DAY) break;
+    if (areTwins(other, placed)) return other;
+  }
+  return undefined;
+}
+
+function areTwins(first: Placed, second: Placed): boolean {
+  const [a, b] = [first.entry, second.entry];
+  if (a.type !== b.type || a.fuelType !== b.fuelType || a.monthlyTotal !== b.monthlyTotal) {
+    return false;
+  }
+  if (a.confirmed?.includes('duplicate') || b.confirmed?.includes('duplicate')) return false;
+  const time = Math.abs(a.dateTime - b.dateTime);
+  const distance = first.reading && second.reading && Math.abs(first.reading - second.reading);
+  if (isFill(a.type)) return areSameFill(a, b, time, distance);
+  if (!a.totalCost || a.totalCost !== b.totalCost || time >= DAY) return false;
+  // People park twice a day, and pay the same toll there and back.
+  if (a.type === 'parking' || a.type === 'toll') return distance === 0;
+  return (distance ?? 0) <= SAME_PLACE;
+}
+
+function areSameFill(a: LogEntry, b: LogEntry, time: number, distance: number | null): boolean {
+  const agree = (share: number): boolean[] => [
+    areClose(a.quantity, b.quantity, share),
+    areClose(a.totalCost, b.totalCost, share),
+  ];
+  if (distance === null) {
+    // A commuter charges the same amount at work and at home.
+    if (a.type === 'charge') return time < DAY / 8 && areClose(a.quantity, b.quantity, 0.01);
+    return time < DAY && agree(0.02).includes(true);
+  }
+  // No vehicle uses a litre or kWh per km, so the second cannot have been needed yet.
+  const tooSoon = Math.max(a.type === 'fuel' ? SAME_PLACE : 0, a.quantity ?? 0);
+  return time <= 1.5 * DAY && distance <= tooSoon && agree(0.05).includes(true);
+}
+
+function areClose(a: number | null, b: number | null, share: number): boolean {
+  return a !== null && b !== null && a > 0 && Math.abs(a - b) <= share * Math.max(a, b);
+}
