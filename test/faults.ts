@@ -27,11 +27,14 @@ export function plant(
     const index = from + 1 + random.below(every - 4);
     const original = fills[index]!;
     const spoiled = spoil(fault, original, random);
-    replaced.set(original, spoiled);
     // A gap shows where its span closes.
     const later = fills.slice(index + 1, index + 12);
     const closer = later.findIndex(({ fullFill, socEnd }) => fullFill || socEnd !== null);
     const shownAt = fault === 'missedFill' ? later.slice(0, Math.max(0, closer) + 1) : spoiled;
+    // Beside a gap that the owner has marked, a second one changes no figure.
+    const nearby = [...fills.slice(Math.max(0, index - 1), index + 1), ...shownAt];
+    if (fault === 'missedFill' && nearby.some(({ missedPrevious }) => missedPrevious)) continue;
+    replaced.set(original, spoiled);
     planted.push({ original, ids: shownAt.map(({ id }) => id) });
   }
   return { entries: sound.flatMap((entry) => replaced.get(entry) ?? entry), planted };

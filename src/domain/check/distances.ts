@@ -6,8 +6,8 @@ import { likelyOdometer } from './slips';
 import { type Compared, compareStretches, type Comparison } from './stretches';
 
 /** The least shortfall that counts as a missed fill, as a logarithm and in the log's scatter. */
-const SHORTFALL = { spans: 0.24, habit: 0.45, twoEnergies: 0.3 };
-const SHORTFALL_SCATTERS = 3.5;
+const SHORTFALL = { spans: 0.22, habit: 0.4, twoEnergies: 0.3 };
+const SHORTFALL_SCATTERS = 3;
 /** Of a usual fill. Pumps cut off a little sooner or later, which sways a short span. */
 const LEAST_MISSING = 0.2;
 /** A trailer or winter raises consumption, but does not more than double it. */
@@ -60,7 +60,7 @@ function checkPair(first: Compared, second: Compared, yardstick: Yardstick): Fin
   if (!isUneven) return null;
   const distance = first.distance + second.distance;
   const quantity = first.quantity + second.quantity;
-  if (Math.abs(deviation({ quantity, distance }, usual)) > lesser / 3 + 2 * scatter) return null;
+  if (Math.abs(deviation({ quantity, distance }, usual)) > lesser / 8 + 1.5 * scatter) return null;
 
   const { closer } = first;
   const expected = first.opener.reading + (distance * first.quantity) / quantity;
@@ -99,7 +99,11 @@ function checkStretch(stretch: Compared, yardstick: Yardstick): Finding | null {
     return findingAt(marked, 'missedFill', { is: 'needlessMark', ...values }, [unmark]);
   }
 
-  const limit = Math.max(SHORTFALL[basis], SHORTFALL_SCATTERS * scatter);
+  // Chance evens out over a long stretch, and a missed fill is a smaller part of it.
+  const steadiness = Math.sqrt(
+    Math.min(2, Math.max(1, (distance * stretch.usual) / usualQuantity / 1.5)),
+  );
+  const limit = Math.max(SHORTFALL[basis], SHORTFALL_SCATTERS * scatter) / steadiness;
   const isShort = -deviation(stretch, stretch.thrifty) > limit;
   const isExcess = deviation(stretch, stretch.usual) > Math.max(EXCESS, limit);
   const missing = Math.abs(distance * stretch.usual - quantity);

@@ -8,6 +8,7 @@ import { type Finding, findingAt, type Fix } from './finding';
 type Replacement = Extract<Fix, { action: 'recordReplacement' }>;
 
 const LEAST_DROP = 5000 * SCALE.distance;
+const NEARBY = 6;
 const LOOK_AROUND = 40;
 /** More than this is no history of replaced odometers, but a column of something else. */
 const MOST_RESTARTS = 5;
@@ -26,20 +27,25 @@ export function findRestarts(log: readonly Placed[]): Finding[] {
   const findings: Finding[] = [];
   read.forEach((placed, index) => {
     const before = read[index - 1];
-    if (!before || !isRestart(steps, index)) return;
+    if (!before || !isRestart(steps, index, placed.reading ?? 0)) return;
     const fix = replacementBetween(before, placed, usualStep);
     findings.push(findingAt(placed, 'odometer', { is: 'restart', before }, [fix]));
   });
   return findings.length > MOST_RESTARTS ? [] : findings;
 }
 
-function isRestart(steps: number[], index: number): boolean {
+function isRestart(steps: number[], index: number, reading: number): boolean {
   const drop = -(steps[index] ?? 0);
   if (drop < LEAST_DROP || index < 2 || !((steps[index + 1] ?? 0) > 0)) return false;
-  // A typo or a wrong year also drops, but a leap nearby makes up for it.
-  const around = steps.slice(Math.max(0, index - LOOK_AROUND), index + LOOK_AROUND);
-  const rest = around.filter((step) => Math.abs(step) > drop / 2);
-  return rest.every((step) => step < 0) || rest.reduce((sum, step) => sum + step) < -drop / 2;
+  // Entries dated a year early gather at the start of a log.
+  if (index < NEARBY && drop < reading) return false;
+  // A typo or a wrong year also drops, but a leap makes up for it.
+  const leapsWithin = (count: number): number[] =>
+    steps
+      .slice(Math.max(0, index - count), index + count)
+      .filter((step) => Math.abs(step) > drop / 2);
+  if (leapsWithin(NEARBY).some((leap) => leap > 0)) return false;
+  return leapsWithin(LOOK_AROUND).reduce((sum, leap) => sum + leap) < -drop / 2;
 }
 
 /** Nobody noted the last value of the old odometer, so the usual distance is assumed. */

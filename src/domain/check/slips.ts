@@ -34,7 +34,7 @@ function digitSlips(typed: number): number[] {
     const low = typed % place;
     const high = Math.floor(typed / place);
     const [digit, next] = [high % 10, Math.floor(high / 10) % 10];
-    slips.push(Math.floor(high / 10) * place + low, typed + 9 * (next - digit) * place);
+    slips.push(Math.floor(high / 10) * place + low, typed + 9 * (digit - next) * place);
     for (let other = 0; other <= 9; other++) {
       slips.push(typed + (other - digit) * place, (high * 10 + other) * place + low);
     }
