@@ -10,30 +10,45 @@ import { checkOrder } from './misplaced';
 import { findRestarts, replacementFields } from './restarts';
 import { checkOuterDates } from './wrongDates';
 
+/** What is probably wrong in a log, oldest first and at most one finding an entry. */
+export function checkLog(analysis: Analysis): Finding[] {
+  const steps = checkInSteps(analysis);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
 /**
- * What is probably wrong in a log, oldest first and at most one finding an entry. Each step leaves
- * out what the ones before it doubt, so that one typo does not cast doubt on its neighbours.
+ * Pauses between its steps, so that a screen can stay responsive. Each step leaves out what the
+ * ones before it doubt, so that one typo does not cast doubt on its neighbours.
  */
-export function checkLog(asLogged: Analysis): Finding[] {
+export function* checkInSteps(asLogged: Analysis): Generator<void, Finding[], void> {
   const restarts = findRestarts(asLogged.log);
   const analysis = restarts.length > 0 ? withReplacements(asLogged, restarts) : asLogged;
   const { vehicle } = analysis;
+  yield;
 
   const duplicates = findDuplicates(analysis.log);
   const repeated = new Set(duplicates.map(({ entry }) => entry));
   const log = analysis.log.filter(({ entry }) => !repeated.has(entry)).map((one) => ({ ...one }));
+  yield;
 
   const amounts = analysis.energies.flatMap(({ energy }) =>
     checkAmounts(vehicle, energy, fillsOf(log, energy)),
   );
   forgetDoubtedQuantities(log, amounts.filter(isOpen));
+  yield;
+
   const misplaced = checkOrder(log, analysis);
+  yield;
 
   const energies = analysis.energies.map(({ energy }): EnergyLog => {
     const fills = fillsOf(log, energy);
     const battery = energy === 'electricity' ? vehicle.batteryKWh : null;
     return { energy, fills, spans: findSpans(fills, battery) };
   });
+  yield;
+
   const all = [
     ...restarts,
     ...duplicates,

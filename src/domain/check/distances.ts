@@ -13,8 +13,12 @@ const LEAST_MISSING = 0.2;
 /** A trailer or winter raises consumption, but does not more than double it. */
 const EXCESS = Math.log(2.2);
 
+const BEYOND_TANK = 1.1;
+
 interface Yardstick extends Comparison {
   usualQuantity: number;
+  /** More than this cannot have been used between two fills. */
+  mostUsed: number;
 }
 
 /** Stretches whose distance does not suit their energy: a missed fill, or a typo that still rises. */
@@ -22,7 +26,8 @@ export function checkDistances(vehicle: Vehicle, energies: readonly EnergyLog[])
   const comparison = compareStretches(energies);
   if (!comparison) return [];
   const { stretches } = comparison;
-  const yardstick = { ...comparison, usualQuantity: median(stretches.map((one) => one.quantity)) };
+  const usualQuantity = median(stretches.map(({ quantity }) => quantity));
+  const yardstick = { ...comparison, usualQuantity, mostUsed: mostUsed(vehicle, energies) };
 
   const findings: Finding[] = [];
   for (let index = 0, stretch; (stretch = stretches[index]); index++) {
@@ -36,6 +41,13 @@ export function checkDistances(vehicle: Vehicle, energies: readonly EnergyLog[])
   const mayHaveUnlogged = vehicle.powertrain === 'hybrid' || energies.length > 1;
   const isHabit = mayHaveUnlogged && findings.length > stretches.length / 16;
   return isHabit ? findings.filter(({ cause }) => cause.is === 'needlessMark') : findings;
+}
+
+/** A tank and a little more, as a long trip is thriftier. A fill may prove the tank larger. */
+function mostUsed(vehicle: Vehicle, [only, second]: readonly EnergyLog[]): number {
+  if (!only || second || only.energy !== vehicle.fuelType || !vehicle.tankL) return Infinity;
+  const tank = only.fills.reduce((most, { entry }) => Math.max(most, entry.quantity ?? 0), 0);
+  return Math.max(vehicle.tankL, tank) * BEYOND_TANK;
 }
 
 function deviation({ quantity, distance }: Pick<Compared, 'quantity' | 'distance'>, from: number) {
@@ -107,13 +119,19 @@ function checkStretch(stretch: Compared, yardstick: Yardstick): Finding | null {
   const isShort = -deviation(stretch, stretch.thrifty) > limit;
   const isExcess = deviation(stretch, stretch.usual) > Math.max(EXCESS, limit);
   const missing = Math.abs(distance * stretch.usual - quantity);
-  if (!(isShort || isExcess) || missing < LEAST_MISSING * usualQuantity) return null;
+  const markMissed: Fix = { action: 'setMissed', missedPrevious: true };
+  if (!(isShort || isExcess) || missing < LEAST_MISSING * usualQuantity) {
+    // A trailer's thirst or partial fills can hide the shortfall, but not a leg beyond the tank.
+    const { longestLeg, thrifty } = stretch;
+    if (!(longestLeg * thrifty > yardstick.mostUsed)) return null;
+    return findingAt(closer, 'missedFill', { is: 'longGap', distance: longestLeg }, [markMissed]);
+  }
 
   const cause =
     basis === 'spans'
       ? ({ is: 'unusualConsumption', distance, ...values } as const)
       : ({ is: 'longGap', distance } as const);
-  const mark: Fix | null = isShort ? { action: 'setMissed', missedPrevious: true } : null;
+  const mark = isShort ? markMissed : null;
   // At the log's ends there is no second stretch to give a wrong reading away.
   const end = stretch === stretches.at(-1) ? 'closer' : stretch === stretches[0] ? 'opener' : null;
   const retyped = end && basis === 'spans' ? retypeEnd(stretch, end) : null;

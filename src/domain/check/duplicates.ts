@@ -4,6 +4,8 @@ import { DAY } from '../time';
 import { type Finding, findingAt } from './finding';
 
 const LOOK_BACK = 12;
+/** The second person may type it the next morning. */
+const LONGEST_APART = 1.5 * DAY;
 /** Metres: the second person may read the odometer only at home. */
 const SAME_PLACE = 10_000;
 
@@ -24,7 +26,7 @@ export function findDuplicates(log: readonly Placed[]): Finding[] {
 function recentTwin(earlier: readonly Placed[], placed: Placed): Placed | undefined {
   for (let back = 1; back <= LOOK_BACK; back++) {
     const other = earlier[earlier.length - back];
-    if (!other || placed.localTime - other.localTime > 2 * DAY) break;
+    if (!other || placed.localTime - other.localTime > LONGEST_APART) break;
     if (areTwins(other, placed)) return other;
   }
   return undefined;
@@ -46,18 +48,18 @@ function areTwins(first: Placed, second: Placed): boolean {
 }
 
 function areSameFill(a: LogEntry, b: LogEntry, time: number, distance: number | null): boolean {
-  const agree = (share: number): boolean[] => [
-    areClose(a.quantity, b.quantity, share),
-    areClose(a.totalCost, b.totalCost, share),
-  ];
   if (distance === null) {
     // A commuter charges the same amount at work and at home.
     if (a.type === 'charge') return time < DAY / 8 && areClose(a.quantity, b.quantity, 0.01);
-    return time < DAY && agree(0.02).includes(true);
+    return time < DAY && amountsAgree(a, b, 0.02);
   }
   // No vehicle uses a litre or kWh per km, so the second cannot have been needed yet.
   const tooSoon = Math.max(a.type === 'fuel' ? SAME_PLACE : 0, a.quantity ?? 0);
-  return time <= 1.5 * DAY && distance <= tooSoon && agree(0.05).includes(true);
+  return distance <= tooSoon && amountsAgree(a, b, 0.05);
+}
+
+function amountsAgree(a: LogEntry, b: LogEntry, share: number): boolean {
+  return areClose(a.quantity, b.quantity, share) || areClose(a.totalCost, b.totalCost, share);
 }
 
 function areClose(a: number | null, b: number | null, share: number): boolean {

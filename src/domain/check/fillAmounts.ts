@@ -35,15 +35,18 @@ export function checkAmounts(vehicle: Vehicle, energy: Energy, fills: Placed[]):
     const dearest = nearlyHighest(prices);
     let seen = 0;
     for (const { placed, price } of group) {
-      const before = prices.slice(Math.max(0, seen - NEIGHBOURS), seen);
-      if (price > 0) seen++;
-      const after = prices.slice(seen, seen + NEIGHBOURS);
+      const own = price > 0 ? seen++ : seen;
       const isOver = limit && (placed.entry.quantity ?? 0) > limit.most;
+      if (!isOver && isNear(price, prices[own - 1]) && isNear(price, prices[seen])) continue;
+      const neighbours = [
+        ...prices.slice(Math.max(0, own - NEIGHBOURS), own),
+        ...prices.slice(seen, seen + NEIGHBOURS),
+      ];
       // Power may cost anything from nothing upwards, so only a high price is odd.
       const isOdd =
-        type === 'charge' ? price > CHARGE_PRICE_SPREAD * dearest : isApart(price, before, after);
+        type === 'charge' ? price > CHARGE_PRICE_SPREAD * dearest : isApart(price, neighbours);
       if (!isOver && !isOdd) continue;
-      const usual = median([...before, ...after]);
+      const usual = median(neighbours);
       const fixes = [likelyAmounts(placed.entry, { ...usualFill, price: usual })];
       findings.push(
         isOver
@@ -97,11 +100,13 @@ function byChargeKind(fills: Placed[]): Priced[][] {
   return [...groups.values()];
 }
 
+function isNear(price: number, other: number | undefined): boolean {
+  return other !== undefined && disparity(price, other) <= FUEL_PRICE_SPREAD;
+}
+
 /** Apart from the prices on both sides, so that a lasting change is no fault. */
-function isApart(price: number, before: number[], after: number[]): boolean {
-  const count = before.length + after.length;
-  if (!(price > 0) || count < 2) return false;
-  const isNear = (other: number): boolean => disparity(price, other) <= FUEL_PRICE_SPREAD;
-  const near = before.filter(isNear).length + after.filter(isNear).length;
-  return near <= (count > NEIGHBOURS ? 1 : 0) && !isNear(median([...before, ...after]));
+function isApart(price: number, neighbours: number[]): boolean {
+  if (!(price > 0) || neighbours.length < 2) return false;
+  const near = neighbours.filter((other) => isNear(price, other)).length;
+  return near <= (neighbours.length > NEIGHBOURS ? 1 : 0) && !isNear(price, median(neighbours));
 }

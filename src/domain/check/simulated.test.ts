@@ -5,6 +5,7 @@ import { checkLog } from './checkLog';
 
 const OWNERS = {
   'always fills up': {},
+  'stops short one time in four': { partialShare: 0.25 },
   'tows, leaves gaps and sometimes stops short': {
     partialShare: 0.2,
     trailer: true,
@@ -46,6 +47,7 @@ test.each(owners)('finds 95 in 100 digit errors and duplicates of an owner who %
 
 test.each<[Owner, number]>([
   ['always fills up', 95],
+  ['stops short one time in four', 95],
   ['drives electric', 95],
   // A trailer's thirst can hide a missed fill, and a small partial one hardly shows.
   ['tows, leaves gaps and sometimes stops short', 88],

@@ -2,7 +2,6 @@ import type { EnergyLog } from '../figures/analysis';
 import { median } from '../figures/median';
 import type { Placed } from '../figures/order';
 import { isTrusted, type Trusted } from '../figures/readings';
-import type { Span } from '../figures/spans';
 
 /** A part of the way whose energy is known well enough to compare it with its neighbours. */
 export interface Stretch {
@@ -10,6 +9,8 @@ export interface Stretch {
   closer: Trusted;
   distance: number;
   quantity: number;
+  /** The farthest that it went without a fill. */
+  longestLeg: number;
   /** Its fill that is marked as coming after a missed one. */
   marked: Placed | undefined;
 }
@@ -59,21 +60,21 @@ function stretchesOfSpans({ fills, spans }: EnergyLog): Stretch[] {
   let index = 0;
   for (const span of spans) {
     while (index < fills.length && fills[index] !== span.opener) index++;
-    const from = index + 1;
-    while (index < fills.length && fills[index] !== span.closer) index++;
-    if (span.quantity <= 0) continue;
-    if (span.leftOut === null) stretches.push(stretchOf(span, undefined));
-    if (span.leftOut !== 'missedFill') continue;
-    const within = fills.slice(from, index + 1);
-    const marked = within.find(({ entry }) => entry.missedPrevious);
-    const isKnown = within.every(({ entry }) => entry.quantity !== null);
-    if (marked && isKnown) stretches.push(stretchOf(span, marked));
+    const { opener, closer, distance, quantity, leftOut } = span;
+    let marked: Placed | undefined;
+    let isKnown = leftOut === null || leftOut === 'missedFill';
+    let longestLeg = 0;
+    for (let from, to; (from = fills[index]) !== closer && (to = fills[index + 1]); index++) {
+      if (to.entry.missedPrevious) marked ??= to;
+      if (to.entry.quantity === null) isKnown = false;
+      const leg = from && isTrusted(from) && isTrusted(to) ? to.reading - from.reading : 0;
+      longestLeg = Math.max(longestLeg, leg);
+    }
+    if (isKnown && quantity > 0) {
+      stretches.push({ opener, closer, distance, quantity, longestLeg, marked });
+    }
   }
   return stretches;
-}
-
-function stretchOf({ opener, closer, distance, quantity }: Span, marked?: Placed): Stretch {
-  return { opener, closer, distance, quantity, marked };
 }
 
 /** NaN for a stretch in which the quantity is not known. */
@@ -97,7 +98,7 @@ function legs(fills: readonly Placed[], paidBy: 'opener' | 'closer'): Stretch[] 
     const { quantity } = (paidBy === 'opener' ? opener : closer).entry;
     const distance = closer.reading - opener.reading;
     if (!quantity || distance <= 0 || closer.entry.missedPrevious) return [];
-    return { opener, closer, distance, quantity, marked: undefined };
+    return { opener, closer, distance, quantity, longestLeg: distance, marked: undefined };
   });
 }
 
@@ -112,20 +113,40 @@ function steadiest(choices: Stretch[][], basis: Comparison['basis']): Comparison
 
 function compare(stretches: Stretch[], basis: Comparison['basis']): Comparison {
   const rates = stretches.filter(({ marked }) => !marked).map((one) => one.quantity / one.distance);
+  const sides = runningMedians(rates);
   const deviations: number[] = [];
   let seen = 0;
-  const compared = stretches.map(({ opener, closer, distance, quantity, marked }) => {
-    const before = rates.slice(Math.max(0, seen - NEIGHBOURS), seen);
-    if (!marked) seen++;
-    const after = rates.slice(seen, seen + NEIGHBOURS);
-    const usual = median(before.concat(after));
-    const hasSides = Math.min(before.length, after.length) >= 3;
-    const thrifty = hasSides ? Math.min(median(before), median(after)) : usual;
+  const compared = stretches.map(({ opener, closer, distance, quantity, longestLeg, marked }) => {
+    const own = marked ? seen : seen++;
+    const [before, after] = [sides[own - NEIGHBOURS], sides[seen]];
+    const hasSides = before !== undefined && after !== undefined;
+    const usual = hasSides
+      ? (before + after) / 2
+      : median([
+          ...rates.slice(Math.max(0, own - NEIGHBOURS), own),
+          ...rates.slice(seen, seen + NEIGHBOURS),
+        ]);
+    const thrifty = hasSides ? Math.min(before, after) : usual;
     if (!marked) deviations.push(Math.abs(Math.log(quantity / distance / usual)));
-    return { opener, closer, distance, quantity, marked, usual, thrifty };
+    return { opener, closer, distance, quantity, longestLeg, marked, usual, thrifty };
   });
   // A young log has not yet shown how much it scatters.
   const least = 0.03 + 0.25 / rates.length;
   const scatter = Math.max(least, DEVIATIONS_PER_MEDIAN * median(deviations) || 0);
   return { stretches: compared, scatter, basis };
+}
+
+/** The median of each run of `NEIGHBOURS` values. One sorted window slides along, for speed. */
+function runningMedians(values: number[]): number[] {
+  const window: number[] = [];
+  const medians: number[] = [];
+  values.forEach((value, index) => {
+    const leaving = values[index - NEIGHBOURS];
+    let at = leaving === undefined ? window.length : window.indexOf(leaving);
+    for (; (window[at + 1] ?? Infinity) < value; at++) window[at] = window[at + 1] ?? value;
+    for (; (window[at - 1] ?? -Infinity) > value; at--) window[at] = window[at - 1] ?? value;
+    window[at] = value;
+    if (window.length === NEIGHBOURS) medians.push(window[NEIGHBOURS >> 1] ?? value);
+  });
+  return medians;
 }

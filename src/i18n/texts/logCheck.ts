@@ -44,7 +44,7 @@ const en = {
   unusualConsumption: (distance: string, consumption: string, usual: string): string =>
     `It comes to ${consumption} over ${distance}. Around then, ${usual} is usual.`,
   longGap: (distance: string): string =>
-    `The ${distance} before this entry are more than what was logged would last.`,
+    `Before this entry lie ${distance} without a fill, farther than one usually lasts.`,
   needlessMark: (consumption: string, usual: string): string =>
     `This entry says that one before it is missing, yet it comes to ${consumption}, close to the usual ${usual}.`,
   overTank: (quantity: string, tank: string): string =>
@@ -108,7 +108,8 @@ const de: typeof en = {
     `Bis zu diesem Eintrag ergeben sich ${upTo}, danach ${onward}. Üblich sind in dieser Zeit ${usual}.`,
   unusualConsumption: (distance, consumption, usual) =>
     `Auf ${distance} ergeben sich ${consumption}. Üblich sind in dieser Zeit ${usual}.`,
-  longGap: (distance) => `Für die ${distance} vor diesem Eintrag reicht die erfasste Menge nicht.`,
+  longGap: (distance) =>
+    `Vor diesem Eintrag liegen ${distance} ohne Füllung. So weit reicht eine sonst nicht.`,
   needlessMark: (consumption, usual) =>
     `Laut diesem Eintrag fehlt davor einer. Es ergeben sich aber ${consumption}, nah an den üblichen ${usual}.`,
   overTank: (quantity, tank) => `Eingetragen sind ${quantity}, der Tank fasst ${tank}.`,
