@@ -5,6 +5,10 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  // The package's exports name only the phone's chart.
+  if (platform === 'web' && name === '@wuba/react-native-echarts/svgChart') {
+    return { type: 'sourceFile', filePath: require.resolve(name).replace(/\.js$/, '.web.js') };
+  }
   // sqlite-wasm names its workers without "./", which Metro takes for a package.
   const target = /^sqlite3-[\w-]+\.m?js$/.test(name) ? `./${name}` : name;
   return context.resolveRequest(context, target, platform);

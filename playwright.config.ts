@@ -9,7 +9,7 @@ export default defineConfig({
   tsconfig: './tsconfig.lint.json',
   fullyParallel: true,
   forbidOnly: Boolean(env.CI),
-  workers: env.E2E_WORKERS ?? '75%',
+  workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

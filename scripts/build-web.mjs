@@ -7,7 +7,6 @@ import { runExpo } from './expo.mjs';
 const STAMP = '.cache/web-build';
 const INPUTS = [
   'src',
-  'assets',
   'public',
   'index.ts',
   'app.config.ts',

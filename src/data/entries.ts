@@ -1,4 +1,5 @@
 import { emissionOf } from '@/domain/emissions';
+import type { Neighbours } from '@/domain/entryWarnings';
 import type { Entry, Receipt } from '@/domain/entry';
 import { isFill } from '@/domain/entry';
 import type { Db } from './database';
@@ -67,4 +68,46 @@ export async function restoreEntries({ db, now }: Store, deleted: DeletedEntries
     await saveRecords(trx, 'Entry', deleted.entries, now());
     await saveRecords(trx, 'Receipt', deleted.receipts, now());
   });
+}
+
+export async function saveEntry({ db, now }: Store, entry: Entry): Promise<void> {
+  await db.transaction().execute((trx) => writeEntries(trx, [entry], now()));
+}
+
+/** The nearest other entries with a reading, by time. */
+export async function readNeighbours(
+  db: Db,
+  entry: Pick<Entry, 'id' | 'vehicleId' | 'dateTime'>,
+): Promise<Neighbours> {
+  const others = db
+    .selectFrom('Entry')
+    .selectAll()
+    .where('vehicleId', '=', entry.vehicleId)
+    .where('id', '!=', entry.id)
+    .where('odometerKm', 'is not', null)
+    .limit(1);
+  return {
+    previous: await others
+      .where('dateTime', '<=', entry.dateTime)
+      .orderBy('dateTime', 'desc')
+      .orderBy('odometerKm', 'desc')
+      .executeTakeFirst(),
+    next: await others
+      .where('dateTime', '>', entry.dateTime)
+      .orderBy('dateTime')
+      .orderBy('odometerKm')
+      .executeTakeFirst(),
+  };
+}
+
+export async function readLastTariffId(db: Db, vehicleId: string): Promise<string | null> {
+  const last = await db
+    .selectFrom('Entry')
+    .select('tariffId')
+    .where('vehicleId', '=', vehicleId)
+    .where('tariffId', 'is not', null)
+    .orderBy('dateTime', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.tariffId ?? null;
 }

@@ -37,9 +37,13 @@ export async function deleteTariff({ db, now }: Store, id: string): Promise<void
   });
 }
 
-export function saveFuelFactor(
+export function saveFuelFactors(
   { db, now }: Store,
-  factor: Omit<FuelFactor, 'updatedAt'>,
+  factors: Omit<FuelFactor, 'updatedAt'>[],
 ): Promise<void> {
-  return upsertRows(db, 'FuelFactor', [{ ...factor, updatedAt: now() }]);
+  return upsertRows(
+    db,
+    'FuelFactor',
+    factors.map((factor) => ({ ...factor, updatedAt: now() })),
+  );
 }

@@ -1,4 +1,4 @@
-import type { DrivingFuel } from './entry';
+import { type DrivingFuel, ENTRY_TYPES, type EntryType } from './entry';
 import type { Day } from './time';
 import type { DistanceUnit } from './units';
 
@@ -104,4 +104,11 @@ export function buildVehicle(input: VehicleInput): Vehicle {
     ...input,
     fuelType: burnsFuel(input) ? (input.fuelType ?? usualFuel) : null,
   };
+}
+
+export function entryTypesOf(vehicle: Vehicle): EntryType[] {
+  return ENTRY_TYPES.filter(
+    (type) =>
+      (type !== 'fuel' || burnsFuel(vehicle)) && (type !== 'charge' || takesCharge(vehicle)),
+  );
 }

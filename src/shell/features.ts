@@ -1,12 +1,6 @@
-import { aboutFeature } from '@/features/about/feature';
-import { backupFeature } from '@/features/backup/feature';
 import { entryEditorFeature } from '@/features/entryEditor/feature';
 import { importFeature } from '@/features/import/feature';
 import { logCheckFeature } from '@/features/logCheck/feature';
-import { planningFeature } from '@/features/planning/feature';
-import { remindersFeature } from '@/features/reminders/feature';
-import { reportFeature } from '@/features/report/feature';
-import { sampleFeature } from '@/features/sample/feature';
 import { settingsFeature } from '@/features/settings/feature';
 import { statisticsFeature } from '@/features/statistics/feature';
 import { tariffsFeature } from '@/features/tariffs/feature';
@@ -22,12 +16,6 @@ export const features: Feature[] = [
   statisticsFeature,
   tariffsFeature,
   settingsFeature,
-  sampleFeature,
-  remindersFeature,
-  planningFeature,
   logCheckFeature,
-  backupFeature,
   importFeature,
-  reportFeature,
-  aboutFeature,
 ];

@@ -13,28 +13,17 @@ export interface Routes {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   VehicleList: undefined;
   VehicleEditor: { vehicleId?: string } | undefined;
-  /** `entryId` edits. Otherwise it is a new entry, for the active vehicle unless one is named. */
+  /** `entryId` edits. Otherwise it is a new entry, for the active vehicle. */
   EntryEditor: {
     entryId?: string;
     type?: EntryType;
-    vehicleId?: string;
-    note?: string;
     preset?: 'replacedOdometer';
   };
   Tariffs: undefined;
+  FuelFactors: undefined;
   TariffEditor: { tariffId?: string } | undefined;
   LogCheck: undefined;
-  Report: { from?: string; to?: string } | undefined;
-  ChargingStatement: undefined;
   Import: undefined;
-  CsvExport: undefined;
-  Backup: undefined;
-  Restore: undefined;
-  ReminderEditor: { reminderId?: string } | undefined;
-  RecurringCosts: { vehicleId: string };
-  Tires: { vehicleId: string };
-  MileageBudget: { vehicleId: string };
-  About: undefined;
 }
 
 export type RouteList = { [Name in keyof Routes]: Routes[Name] };

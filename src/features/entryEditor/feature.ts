@@ -1,3 +1,7 @@
 import type { Feature } from '@/state/feature';
 
-export const entryEditorFeature: Feature = {};
+export const entryEditorFeature: Feature = {
+  vehicleScreens: {
+    EntryEditor: async () => (await import('./EntryEditorScreen')).EntryEditorScreen,
+  },
+};

@@ -42,19 +42,7 @@ export function OnboardingScreen({ notices }: SlotProps): ReactNode {
             glyph={Plus}
             onPress={() => navigation.navigate('VehicleEditor')}
           />
-          <Button
-            label={texts.import}
-            kind="secondary"
-            onPress={() => navigation.navigate('Import')}
-          />
-          <Stack>
-            <Button
-              label={texts.restore}
-              kind="plain"
-              onPress={() => navigation.navigate('Restore')}
-            />
-            {notices}
-          </Stack>
+          {notices}
         </Stack>
         <AppearanceChoices theme={useSession().settings.theme} onChange={useChangeSettings()} />
       </Stack>

@@ -1,10 +1,6 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CarFront from 'lucide-react-native/icons/car-front';
 import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Info from 'lucide-react-native/icons/info';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTexts } from '@/i18n/context';
 import { commonTexts } from '@/i18n/texts/common';
@@ -48,21 +44,6 @@ export function SettingsScreen({ notices }: SlotProps): ReactNode {
             title={texts.import}
             onPress={() => navigation.navigate('Import')}
           />
-          <ListRow
-            glyph={FileUp}
-            title={texts.exportCsv}
-            onPress={() => navigation.navigate('CsvExport')}
-          />
-          <ListRow
-            glyph={ShieldCheck}
-            title={texts.backup}
-            onPress={() => navigation.navigate('Backup')}
-          />
-          <ListRow
-            glyph={ArchiveRestore}
-            title={texts.restore}
-            onPress={() => navigation.navigate('Restore')}
-          />
         </Group>
         {notices}
       </Section>
@@ -72,9 +53,6 @@ export function SettingsScreen({ notices }: SlotProps): ReactNode {
       <Section title={texts.units}>
         <UnitSettings />
       </Section>
-      <Group>
-        <ListRow glyph={Info} title={texts.about} onPress={() => navigation.navigate('About')} />
-      </Group>
     </Screen>
   );
 }

@@ -1,3 +1,9 @@
 import type { Feature } from '@/state/feature';
 
-export const tariffsFeature: Feature = {};
+export const tariffsFeature: Feature = {
+  screens: {
+    Tariffs: async () => (await import('./TariffsScreen')).TariffsScreen,
+    TariffEditor: async () => (await import('./TariffEditorScreen')).TariffEditorScreen,
+    FuelFactors: async () => (await import('./FuelFactorsScreen')).FuelFactorsScreen,
+  },
+};

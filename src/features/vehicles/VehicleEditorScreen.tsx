@@ -11,11 +11,10 @@ import type { RouteProps } from '@/state/routes';
 import { useSession } from '@/state/session';
 import { useStore, useWrite } from '@/state/store';
 import { Button } from '@/ui/Button';
-import { Group, Section } from '@/ui/Card';
+import { Section } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
 import { Field } from '@/ui/Field';
 import { FormScreen } from '@/ui/FormScreen';
-import { ListRow } from '@/ui/ListRow';
 import { choicesOf, Segmented } from '@/ui/Segmented';
 import { useDeleteVehicle } from './useDeleteVehicle';
 import { VehicleDetails } from './VehicleDetails';
@@ -89,27 +88,11 @@ export function VehicleEditorScreen({ navigation, route }: RouteProps<'VehicleEd
       </Columns>
       <VehicleDetails form={form} startsOpen={Boolean(stored)} />
       {stored && (
-        <>
-          <Group>
-            <ListRow
-              title={texts.tireSets}
-              onPress={() => navigation.navigate('Tires', { vehicleId: stored.id })}
-            />
-            <ListRow
-              title={texts.recurringCosts}
-              onPress={() => navigation.navigate('RecurringCosts', { vehicleId: stored.id })}
-            />
-            <ListRow
-              title={texts.mileageBudget}
-              onPress={() => navigation.navigate('MileageBudget', { vehicleId: stored.id })}
-            />
-          </Group>
-          <Button
-            kind="danger"
-            label={texts.deleteVehicle}
-            onPress={async () => (await deleteVehicle(stored)) && form.finish()}
-          />
-        </>
+        <Button
+          kind="danger"
+          label={texts.deleteVehicle}
+          onPress={async () => (await deleteVehicle(stored)) && form.finish()}
+        />
       )}
     </FormScreen>
   );

@@ -20,11 +20,7 @@ const en = {
     `Amounts are not converted: ${before} will read ${after}.`,
   changeAnyway: 'Change currency',
   data: 'Your data',
-  import: 'Import CSV or another app’s file',
-  exportCsv: 'Export CSV',
-  backup: 'Backup',
-  restore: 'Restore a backup',
-  about: 'About',
+  import: 'Import CSV',
 };
 
 const de: typeof en = {
@@ -41,11 +37,7 @@ const de: typeof en = {
   notConverted: (before, after) => `Beträge werden nicht umgerechnet: Aus ${before} wird ${after}.`,
   changeAnyway: 'Währung umstellen',
   data: 'Deine Daten',
-  import: 'CSV oder andere App importieren',
-  exportCsv: 'CSV exportieren',
-  backup: 'Backup',
-  restore: 'Backup wiederherstellen',
-  about: 'Über die App',
+  import: 'CSV importieren',
 };
 
 export const settingsTexts = { en, de };

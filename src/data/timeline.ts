@@ -1,0 +1,79 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { Entry, EntryType } from '@/domain/entry';
+import { DAY, localTimeOf, monthOf, monthRange } from '@/domain/time';
+import type { Db } from './database';
+
+export interface TimelineFilter {
+  vehicleId: string;
+  types: EntryType[];
+  search: string;
+  /** The types whose name holds the search text. */
+  namedTypes: EntryType[];
+}
+
+export interface TimelinePage {
+  entries: Entry[];
+  /** Cents by month, of all that the filter matches. */
+  monthTotals: Record<number, number>;
+}
+
+export const PAGE_SIZE = 60;
+
+function matches({ vehicleId, types, search, namedTypes }: TimelineFilter): RawBuilder<boolean> {
+  // GLOB with a class per letter, since LIKE ignores case only in ASCII.
+  const letters = [...search].map((letter) =>
+    letter === '^'
+      ? letter
+      : `[${letter.toLowerCase()}${letter === ']' ? '' : letter.toUpperCase()}]`,
+  );
+  const pattern = `*${letters.join('')}*`;
+  const ofType = types.length > 0 ? sql`and type in (${sql.join(types)})` : sql``;
+  const withText = search
+    ? sql`and (note glob ${pattern} or place glob ${pattern} or type in (${sql.join(namedTypes)}))`
+    : sql``;
+  return sql`vehicleId = ${vehicleId} ${ofType} ${withText}`;
+}
+
+export async function readTimelinePage(
+  db: Db,
+  filter: TimelineFilter,
+  page: number,
+): Promise<TimelinePage> {
+  const matching = db.selectFrom('Entry').where(matches(filter));
+  const entries = await matching
+    .selectAll()
+    .orderBy('dateTime', 'desc')
+    .orderBy('odometerKm', 'desc')
+    .limit(PAGE_SIZE)
+    .offset(page * PAGE_SIZE)
+    .execute();
+  const months = entries.map((entry) => monthOf(localTimeOf(entry)));
+  if (months.length === 0) return { entries, monthTotals: {} };
+
+  const totals = await matching
+    .select([
+      sql<string>`strftime('%Y-%m', dateTime / 1000.0 + utcOffset * 60, 'unixepoch')`.as('month'),
+      sql<number>`total(totalCost)`.as('cents'),
+    ])
+    .where('dateTime', '>', monthRange(Math.min(...months)).from - DAY)
+    .where('dateTime', '<', monthRange(Math.max(...months)).to + DAY)
+    .groupBy('month')
+    .execute();
+  const byMonth = totals.map(
+    ({ month, cents }) => [monthOf(Date.parse(`${month}-01`)), cents] as const,
+  );
+  return {
+    entries,
+    monthTotals: Object.fromEntries(byMonth.filter(([month]) => months.includes(month))),
+  };
+}
+
+export async function readUsedTypes(db: Db, vehicleId: string): Promise<EntryType[]> {
+  const rows = await db
+    .selectFrom('Entry')
+    .select('type')
+    .distinct()
+    .where('vehicleId', '=', vehicleId)
+    .execute();
+  return rows.map(({ type }) => type);
+}

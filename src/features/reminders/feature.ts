@@ -1,3 +1,0 @@
-import type { Feature } from '@/state/feature';
-
-export const remindersFeature: Feature = {};

@@ -1,0 +1,55 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import {
+  PAGE_SIZE,
+  readTimelinePage,
+  type TimelineFilter,
+  type TimelinePage,
+} from '@/data/timeline';
+import type { Entry } from '@/domain/entry';
+import { localTimeOf, monthOf } from '@/domain/time';
+import { useStore } from '@/state/store';
+
+export type TimelineItem =
+  | { key: string; kind: 'month'; month: number; total: number }
+  | { key: string; kind: 'entry'; entry: Entry };
+
+function withMonthHeaders(pages: TimelinePage[]): TimelineItem[] {
+  const items: TimelineItem[] = [];
+  let shownMonth: number | undefined;
+  for (const { entries, monthTotals } of pages) {
+    for (const entry of entries) {
+      const month = monthOf(localTimeOf(entry));
+      if (month !== shownMonth)
+        items.push({
+          key: `above ${entry.id}`,
+          kind: 'month',
+          month,
+          total: monthTotals[month] ?? 0,
+        });
+      shownMonth = month;
+      items.push({ key: entry.id, kind: 'entry', entry });
+    }
+  }
+  return items;
+}
+
+interface Timeline {
+  items: TimelineItem[] | undefined;
+  error: unknown;
+  refetch: () => unknown;
+  readMore: () => void;
+}
+
+export function useTimeline(filter: TimelineFilter): Timeline {
+  const { db } = useStore();
+  const { data, error, refetch, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['timeline', filter],
+    queryFn: ({ pageParam }) => readTimelinePage(db, filter, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (last, pages) => (last.entries.length === PAGE_SIZE ? pages.length : null),
+    placeholderData: keepPreviousData,
+  });
+  const items = useMemo(() => data && withMonthHeaders(data.pages), [data]);
+  return { items, error, refetch, readMore: () => void (isFetching || fetchNextPage()) };
+}

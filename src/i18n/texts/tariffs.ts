@@ -1,0 +1,40 @@
+const en = {
+  title: 'Tariffs and CO₂ factors',
+  tariffs: 'Charging tariffs',
+  tariffsNote: 'A charge copies the price when it is saved, so a new price leaves history alone.',
+  add: 'Add tariff',
+  edit: 'Edit tariff',
+  kind: 'Kind',
+  name: 'Name',
+  price: 'Price per kWh',
+  factor: 'CO₂ factor',
+  grids: { DE: 'Germany', UK: 'UK', US: 'US', EU: 'EU' },
+  gridSource: 'Grid averages from Ember, 2024.',
+  fuelFactors: 'Fuel CO₂ factors',
+  fuelSource: 'Suggestions are the UK government conversion factors 2024.',
+  use: (factor: string): string => `Use ${factor}`,
+  deleteTitle: 'Delete this tariff?',
+  deleteMessage: 'Its charges keep their cost and CO₂.',
+};
+
+const de: typeof en = {
+  title: 'Tarife und CO₂-Faktoren',
+  tariffs: 'Ladetarife',
+  tariffsNote:
+    'Ein Ladevorgang übernimmt den Preis beim Speichern. Ein neuer Preis ändert nichts rückwirkend.',
+  add: 'Tarif hinzufügen',
+  edit: 'Tarif bearbeiten',
+  kind: 'Art',
+  name: 'Name',
+  price: 'Preis pro kWh',
+  factor: 'CO₂-Faktor',
+  grids: { DE: 'Deutschland', UK: 'UK', US: 'USA', EU: 'EU' },
+  gridSource: 'Strommix laut Ember, 2024.',
+  fuelFactors: 'CO₂-Faktoren der Kraftstoffe',
+  fuelSource: 'Die Vorschläge sind die Umrechnungsfaktoren der britischen Regierung von 2024.',
+  use: (factor) => `${factor} übernehmen`,
+  deleteTitle: 'Diesen Tarif löschen?',
+  deleteMessage: 'Seine Ladevorgänge behalten Kosten und CO₂.',
+};
+
+export const tariffTexts = { en, de };

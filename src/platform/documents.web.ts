@@ -1,0 +1,12 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedDocument } from './documents.types';
+
+export async function pickDocument(): Promise<PickedDocument | null> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+  if (!file) return null;
+  return {
+    name: file.name,
+    size: file.size,
+    bytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}

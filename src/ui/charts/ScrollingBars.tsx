@@ -1,0 +1,110 @@
+import { type ReactNode, useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { EntryColorName } from '@/theme/colors';
+import { radius, space } from '@/theme/metrics';
+import { Text } from '../Text';
+import { useColors } from '../theme';
+import { Touchable } from '../Touchable';
+import { type Stack, StackedBars } from './StackedBars';
+
+const BAR_WIDTH = 52;
+const HEIGHT = 150;
+/** One drawing of twenty years would exceed what a phone can paint, so it comes in pages. */
+const BARS_PER_PAGE = 8;
+
+interface Props {
+  stacks: Stack[];
+  categories: EntryColorName[];
+  describe: (index: number) => { label: string; spoken: string };
+  selected: number;
+  onSelect: (index: number) => void;
+}
+
+/** Opens on the last stacks and scrolls back. */
+export function ScrollingBars({
+  stacks,
+  categories,
+  describe,
+  selected,
+  onSelect,
+}: Props): ReactNode {
+  const { accentSoft } = useColors();
+  const { pages, min, max } = useMemo(() => {
+    const reach = (side: (a: number, b: number) => number): number =>
+      stacks.reduce(
+        (most, stack) =>
+          side(
+            most,
+            categories.reduce((sum, category) => sum + side(0, stack[category] ?? 0), 0),
+          ),
+        0,
+      );
+    const newestFirst = [];
+    for (let end = stacks.length; end > 0; end -= BARS_PER_PAGE) {
+      const start = Math.max(0, end - BARS_PER_PAGE);
+      newestFirst.push({ start, stacks: stacks.slice(start, end) });
+    }
+    return { pages: newestFirst, min: reach(Math.min), max: reach(Math.max) || 1 };
+  }, [stacks, categories]);
+
+  return (
+    <FlatList
+      horizontal
+      inverted
+      data={pages}
+      initialNumToRender={2}
+      windowSize={5}
+      keyExtractor={({ start }) => String(start)}
+      renderItem={({ item }) => (
+        <View>
+          <View style={styles.columns}>
+            {item.stacks.map((_, offset) => {
+              const index = item.start + offset;
+              const { label, spoken } = describe(index);
+              return (
+                <Touchable
+                  key={index}
+                  aria-label={spoken}
+                  onPress={() => onSelect(index)}
+                  style={[styles.column, index === selected && { backgroundColor: accentSoft }]}
+                >
+                  <Text variant="caption" color="muted" align="center">
+                    {label}
+                  </Text>
+                </Touchable>
+              );
+            })}
+          </View>
+          <View aria-hidden testID="bars" style={styles.bars}>
+            <StackedBars
+              stacks={item.stacks}
+              categories={categories}
+              min={min}
+              max={max}
+              width={item.stacks.length * BAR_WIDTH}
+              height={HEIGHT}
+            />
+          </View>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  column: {
+    width: BAR_WIDTH,
+    paddingTop: HEIGHT + space.m,
+    paddingBottom: space.xs,
+    borderRadius: radius.s,
+  },
+  bars: {
+    position: 'absolute',
+    top: space.s,
+    left: 0,
+    right: 0,
+    height: HEIGHT,
+    pointerEvents: 'none',
+  },
+});
