@@ -13,11 +13,10 @@ import { summarise } from '@/domain/figures/summary';
 import { clockOf, dayOf } from '@/domain/time';
 import { DISTANCE_UNITS, VOLUME_UNITS } from '@/domain/units';
 import { buildVehicle } from '@/domain/vehicle';
-import { proposeMapping } from '@/formats/import/columns';
 import { dateOrderOf } from '@/formats/import/dates';
-import { columnOf } from '@/formats/import/entries';
+import { proposeMapping } from '@/formats/import/mapping';
 import { checkSize, Refusal } from '@/formats/import/refusal';
-import { readTable } from '@/formats/import/table';
+import { columnOf, readTable } from '@/formats/import/table';
 import { importTexts } from '@/i18n/texts/import';
 import { memoryConnection } from './memoryConnection';
 
@@ -63,7 +62,7 @@ async function inspect(): Promise<object> {
   for (const file of files) {
     checkSize(statSync(file).size);
     const table = readTable(readFileSync(file));
-    const mapping = proposeMapping(table.headers);
+    const mapping = proposeMapping(table);
     if (mapping.date === undefined) throw new Error('No header names a date column.');
     const order = dateOrderOf(columnOf(table, mapping.date)) ?? options.dates;
     if (!order)

@@ -99,10 +99,7 @@ export function EntryEditor({ vehicle, opened }: Props): ReactNode {
     notify({ message: texts.deleted, action: { label: common.undo, onPress } });
   };
 
-  const typed = new FieldReader(values as Record<'odometer', string>).metres(
-    'odometer',
-    units.distanceUnit,
-  );
+  const typed = new FieldReader<'odometer'>(values).metres('odometer', units.distanceUnit);
   const odometerHint = [
     typed !== null && /\D/.test(values.odometer) && `= ${format.distance(typed)}`,
     lastReading !== null && texts.last(format.distance(lastReading)),

@@ -17,7 +17,7 @@ export type Mapping = Partial<Record<Role, number>>;
 const HEADERS: [Role, RegExp][] = [
   ['date', /^(?!date.?added).*(date|datum)|^(tag|day|zeitpunkt|start|startzeit)$/],
   ['missed', /missed|vergessen|verpasst|lücke/],
-  ['full', /full|voll|filled/],
+  ['full', /full|voll|filled|partial|teil(tank|betank)/],
   ['odometer', /odo|(km|kilometer|tacho).?stand|tacho|km.?gesamt/],
   ['odometer', /^(km|kilometer|mileage)\b(?!.*(\/|travel))/],
   [
@@ -34,7 +34,7 @@ const HEADERS: [Role, RegExp][] = [
   ['note', /note|notiz|bemerkung|anmerkung|comment|kommentar|description|beschreibung/],
 ];
 
-export function proposeMapping(headers: readonly string[]): Mapping {
+export function mapHeaders(headers: readonly string[]): Mapping {
   const names = headers.map((header) => header.slice(0, 80).toLowerCase());
   const mapping: Mapping = {};
   for (const [role, pattern] of HEADERS) {

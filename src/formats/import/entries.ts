@@ -7,7 +7,7 @@ import type { Vehicle } from '@/domain/vehicle';
 import { type Cell, readFlag, readNumbers, readType } from './cells';
 import type { Mapping, Role } from './columns';
 import { type DateOrder, readMoment } from './dates';
-import type { Table } from './table';
+import { columnOf, type Table } from './table';
 
 export interface ImportChoices {
   mapping: Mapping;
@@ -19,10 +19,6 @@ export interface ImportChoices {
 export interface Skipped {
   line: number;
   reason: 'date' | 'number' | 'flag' | 'limit' | 'noValues' | 'extraCells' | 'duplicate';
-}
-
-export function columnOf({ rows }: Table, column: number | undefined): string[] {
-  return rows.map(({ cells }) => cells[column ?? -1] ?? '');
 }
 
 /** Whether most rows show quantity × price = 100 × total. */
@@ -53,6 +49,9 @@ export function readEntries(
   const [quantities, prices] = [numbers('quantity', 'decimals'), numbers('unitPrice', 'decimals')];
   const priceUnit = fraction(isInPence(quantities, prices, totals) ? 100 : 1);
   const isKWh = /kwh/i.test(table.headers[mapping.quantity ?? -1] ?? '');
+  const marksPartial = /^(?!.*(full|voll)).*(partial|teil)/i.test(
+    table.headers[mapping.full ?? -1] ?? '',
+  );
   const usualFill = isKWh || vehicle.fuelType === null ? 'charge' : 'fuel';
 
   return table.rows.map(({ line, cells }, row) => {
@@ -97,6 +96,7 @@ export function readEntries(
       fits(text('note').length, LIMITS.noteLength);
     if (!isWithinLimits) return { line, reason: 'limit' };
 
+    const isFull = marksPartial ? !full && !/partial|teil/i.test(text('full')) : full === true;
     const entry = buildEntry({
       id: '',
       vehicleId: vehicle.id,
@@ -105,7 +105,7 @@ export function readEntries(
       ...amounts,
       odometerKm,
       fuelType,
-      fullFill: mapping.full === undefined ? type === 'fuel' : full === true,
+      fullFill: mapping.full === undefined ? type === 'fuel' : isFull,
       missedPrevious: missed === true,
       note: text('note'),
       importedFrom: 'csv',

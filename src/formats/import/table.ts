@@ -1,6 +1,6 @@
 import { detect } from 'jschardet';
 import Papa from 'papaparse';
-import { proposeMapping } from './columns';
+import { mapHeaders } from './columns';
 import { checkSize, MOST_ROWS, Refusal } from './refusal';
 
 export interface Table {
@@ -24,7 +24,7 @@ function findHeader(text: string): { delimiter: string; index: number } {
       (cells, index) => {
         const filled = cells.map((cell) => cell.trim()).filter(Boolean);
         if (filled.length < 2 || filled.some((cell) => /^\d+([.,/-]\d+)+$/.test(cell))) return;
-        const score = Object.keys(proposeMapping(filled)).length * 1000 + filled.length;
+        const score = Object.keys(mapHeaders(filled)).length * 1000 + filled.length;
         if (score > best.score) best = { delimiter, index, score };
       },
     );
@@ -57,4 +57,8 @@ export function readTable(bytes: Uint8Array): Table {
   if (rows.length === 0) throw new Refusal('noTable');
   if (rows.length > MOST_ROWS) throw new Refusal('tooManyRows');
   return { headers: all[index]?.cells ?? [], rows };
+}
+
+export function columnOf({ rows }: Table, column: number | undefined): string[] {
+  return rows.map(({ cells }) => cells[column ?? -1] ?? '');
 }

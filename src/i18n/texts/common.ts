@@ -19,7 +19,7 @@ const en = {
   notSaved: 'Not saved. Your input is still here.',
   failedTitle: 'That did not work',
   storageFull: 'The device has no storage space left. Free some, then try again.',
-  storageDamaged: 'The stored data is damaged. Restore a backup or a safety copy.',
+  storageDamaged: 'The stored data is damaged. It has been left as it is.',
   unknownFailure: (cause: string): string => `Please try again. Cause: ${cause}`,
   switchVehicle: (name: string): string => `Switch vehicle, now ${name}`,
   vehicles: 'Vehicles',
@@ -49,8 +49,7 @@ const de: typeof en = {
   notSaved: 'Nicht gespeichert. Deine Eingaben sind noch da.',
   failedTitle: 'Das hat nicht geklappt',
   storageFull: 'Der Speicher des Geräts ist voll. Gib Platz frei und versuche es erneut.',
-  storageDamaged:
-    'Die gespeicherten Daten sind beschädigt. Stelle ein Backup oder eine Sicherheitskopie wieder her.',
+  storageDamaged: 'Die gespeicherten Daten sind beschädigt. Sie wurden nicht verändert.',
   unknownFailure: (cause) => `Bitte versuche es erneut. Ursache: ${cause}`,
   switchVehicle: (name) => `Fahrzeug wechseln, aktuell ${name}`,
   vehicles: 'Fahrzeuge',

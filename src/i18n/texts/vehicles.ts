@@ -27,7 +27,7 @@ const en = {
   soldOn: 'Sold on',
   deleteVehicle: 'Delete vehicle',
   deleteTitle: (name: string): string => `Delete ${name}?`,
-  deleteMessage: 'Its entries, reminders, photos and receipts are deleted for good.',
+  deleteMessage: 'All its entries are deleted for good.',
 };
 
 const de: typeof en = {
@@ -59,7 +59,7 @@ const de: typeof en = {
   soldOn: 'Verkauft am',
   deleteVehicle: 'Fahrzeug löschen',
   deleteTitle: (name) => `${name} löschen?`,
-  deleteMessage: 'Alle Einträge, Erinnerungen, Fotos und Belege werden endgültig gelöscht.',
+  deleteMessage: 'Alle Einträge werden endgültig gelöscht.',
 };
 
 export const vehicleTexts = { en, de };

@@ -30,12 +30,13 @@ export function ScrollingBars({
 }: Props): ReactNode {
   const { accentSoft } = useColors();
   const { pages, min, max } = useMemo(() => {
+    // Hidden categories count too, so that hiding one lowers its bars instead of rescaling them.
     const reach = (side: (a: number, b: number) => number): number =>
       stacks.reduce(
         (most, stack) =>
           side(
             most,
-            categories.reduce((sum, category) => sum + side(0, stack[category] ?? 0), 0),
+            Object.values(stack).reduce((sum, cents) => sum + side(0, cents), 0),
           ),
         0,
       );
@@ -45,7 +46,7 @@ export function ScrollingBars({
       newestFirst.push({ start, stacks: stacks.slice(start, end) });
     }
     return { pages: newestFirst, min: reach(Math.min), max: reach(Math.max) || 1 };
-  }, [stacks, categories]);
+  }, [stacks]);
 
   return (
     <FlatList

@@ -1,0 +1,99 @@
+import fc from 'fast-check';
+import { anEntry, aTariff, NEW_YEAR } from '@test/records';
+import { warningsFor } from '../entryWarnings';
+import { regionalSettings } from '../settings';
+import { DAY } from '../time';
+import { DISTANCE_UNITS, economyIn, VOLUME_UNITS } from '../units';
+import { type EntryContext, type EntryForm, entryToForm, parseEntryForm } from './entryForm';
+import { fieldText } from './fieldText';
+
+const units = regionalSettings('DE', 'EUR');
+const usual: EntryContext = {
+  base: anEntry(),
+  usualFuel: 'petrol',
+  units,
+  currency: 'EUR',
+  tariffs: [aTariff()],
+  write: fieldText('.'),
+};
+
+function save(typed: Partial<EntryForm>, changes: Partial<EntryContext> = {}) {
+  const context = { ...usual, ...changes };
+  const parsed = parseEntryForm({ ...entryToForm(context), ...typed }, context);
+  if (parsed.problems) throw new Error(JSON.stringify(parsed.problems));
+  return parsed.value;
+}
+
+test.each<[Partial<EntryForm>, object]>([
+  [{ quantity: '40,5', unitPrice: '1,799' }, { totalCost: 7286 }],
+  [{ quantity: '25', unitPrice: '1.509' }, { totalCost: 3773 }],
+  [{ totalCost: '72', unitPrice: '1.8' }, { quantity: 40_000 }],
+  [
+    { quantity: '40', unitPrice: '1.8', totalCost: '70' },
+    { unitPrice: 18_000, totalCost: 7000 },
+  ],
+  [
+    { type: 'repair', odometer: '10.500', totalCost: '1.250' },
+    { odometerKm: 10_500_000, totalCost: 125_000 },
+  ],
+  [{ type: 'charge', tariffId: 'home', quantity: '22' }, { totalCost: 660 }],
+  [{ type: 'charge', tariffId: 'home', quantity: '22', totalCost: '0' }, { totalCost: 0 }],
+])('%j is stored as %j', (typed, stored) => {
+  expect(save(typed)).toMatchObject(stored);
+});
+
+test('with pounds, 139.9 a litre is pence', () => {
+  expect(save({ quantity: '22.44', unitPrice: '139.9' }, { currency: 'GBP' }).totalCost).toBe(3139);
+});
+
+test('mpg follows its gallon', () => {
+  expect(economyIn(4546 / (400 * 1.609344), 'mpgUk')).toBeCloseTo(40, 2);
+  expect(economyIn(3785.41 / (300 * 1.609344), 'mpgUs')).toBeCloseTo(30, 2);
+});
+
+test('an entry from another time zone and an older tariff price is saved unchanged', () => {
+  const base = anEntry({
+    type: 'charge',
+    tariffId: 'home',
+    chargeKind: 'home',
+    amount: 20,
+    unitPrice: 2500,
+    cost: 5,
+    dateTime: Date.UTC(2026, 6, 1, 4, 30, 7),
+    utcOffset: -240,
+  });
+  expect(save({}, { base })).toEqual(base);
+  expect(entryToForm({ ...usual, base })).toMatchObject({ day: '2026-07-01', clock: '00:30' });
+});
+
+test('847,000 a week after 84,200 gets a warning', () => {
+  const entry = anEntry({ km: 847_000, dateTime: NEW_YEAR + 7 * DAY });
+  expect(warningsFor(entry, { previous: anEntry({ km: 84_200 }) }, entry.dateTime)).toMatchObject([
+    { kind: 'jump' },
+  ]);
+});
+
+test('typed amounts read back unchanged in every unit', () => {
+  const decimal = (max: number, scale: number) =>
+    fc.integer({ min: 1, max }).map((value) => String(value / scale));
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...DISTANCE_UNITS),
+      fc.constantFrom(...VOLUME_UNITS),
+      decimal(9e6, 10),
+      decimal(2e5, 1000),
+      decimal(9999, 1000),
+      (distanceUnit, volumeUnit, odometer, quantity, unitPrice) => {
+        const context = { ...usual, units: { ...units, distanceUnit, volumeUnit } };
+        const base = save({ odometer, quantity, unitPrice }, context);
+        const form = entryToForm({ ...context, base });
+        expect([form.odometer, form.quantity, Number(form.unitPrice)]).toEqual([
+          odometer,
+          quantity,
+          Number(unitPrice),
+        ]);
+      },
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
