@@ -6,7 +6,8 @@ const config: ExpoConfig = {
   version: '1.0.0',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.vehicleexpenselog', supportsTablet: true },
-  android: { package: 'app.vehicleexpenselog' },
+  // Android would otherwise upload the log to the cloud.
+  android: { package: 'app.vehicleexpenselog', allowBackup: false },
   web: { output: 'single' },
   plugins: [['expo-localization', { supportedLocales: ['de', 'en'] }]],
 };

@@ -14,7 +14,7 @@ import { clockOf, dayOf } from '@/domain/time';
 import { DISTANCE_UNITS, VOLUME_UNITS } from '@/domain/units';
 import { buildVehicle } from '@/domain/vehicle';
 import { dateOrderOf } from '@/formats/import/dates';
-import { proposeMapping } from '@/formats/import/mapping';
+import { proposeMapping, proposeUnits } from '@/formats/import/mapping';
 import { checkSize, Refusal } from '@/formats/import/refusal';
 import { columnOf, readTable } from '@/formats/import/table';
 import { importTexts } from '@/i18n/texts/import';
@@ -38,8 +38,8 @@ async function inspect(): Promise<object> {
   const { values: options, positionals: files } = parseArgs({
     allowPositionals: true,
     options: {
-      distance: { type: 'string', default: 'km' },
-      volume: { type: 'string', default: 'l' },
+      distance: { type: 'string' },
+      volume: { type: 'string' },
       dates: { type: 'string' },
       battery: { type: 'string' },
     },
@@ -67,11 +67,12 @@ async function inspect(): Promise<object> {
     const order = dateOrderOf(columnOf(table, mapping.date)) ?? options.dates;
     if (!order)
       throw new Error('Day and month could be swapped in every date; pass --dates dmy or mdy.');
+    const proposed = proposeUnits(table, mapping, { distanceUnit: 'km', volumeUnit: 'l' });
     const choices = {
       mapping,
       dateOrder: oneOf(['dmy', 'mdy'], order, 'dates'),
-      distanceUnit: oneOf(DISTANCE_UNITS, options.distance, 'distance'),
-      volumeUnit: oneOf(VOLUME_UNITS, options.volume, 'volume'),
+      distanceUnit: oneOf(DISTANCE_UNITS, options.distance ?? proposed.distanceUnit, 'distance'),
+      volumeUnit: oneOf(VOLUME_UNITS, options.volume ?? proposed.volumeUnit, 'volume'),
     };
     plan = await planImport(db, table, choices, vehicle);
     await storeImport({ db, now: () => 0, newId: randomUUID }, plan);

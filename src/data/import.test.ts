@@ -1,7 +1,7 @@
 import { aVehicle } from '@test/records';
 import { openTestStore, type TestStore } from '@test/store';
 import { dateOrderOf } from '@/formats/import/dates';
-import { proposeMapping } from '@/formats/import/mapping';
+import { proposeMapping, proposeUnits } from '@/formats/import/mapping';
 import { readTable } from '@/formats/import/table';
 import { planImport, storeImport } from './import';
 
@@ -70,3 +70,18 @@ test('dates that fit both orders leave the question open', () => {
   expect(dateOrderOf(['03/04/2026', '05/06/2026'])).toBeNull();
   expect(dateOrderOf(['03/04/2026', '05/26/2026'])).toBe('mdy');
 });
+
+test('units named in the header win over the usual ones', () => {
+  const table = readTable(Buffer.from('Date,Odometer (mi),Gallons\n2026-01-01,100,10'));
+  expect(
+    proposeUnits(table, proposeMapping(table), { distanceUnit: 'km', volumeUnit: 'l' }),
+  ).toEqual({ distanceUnit: 'mi', volumeUnit: 'usgal' });
+});
+
+test.each(['1. März 2026', '"Mar 1, 2026"', '01-Mar-2026', '46082'])(
+  'reads the date %s',
+  async (date) => {
+    const { entries } = await importText(`Date,Litres,Total,Full\n${date},40,72,`);
+    expect(entries).toMatchObject([{ dateTime: Date.UTC(2026, 2, 1, 11), fullFill: true }]);
+  },
+);

@@ -2,10 +2,10 @@ import { type ReactNode, useId, useMemo, useState } from 'react';
 import { type ImportPlan, planImport, storeImport } from '@/data/import';
 import { activeVehicleId } from '@/data/vehicles';
 import { localTimeOf } from '@/domain/time';
-import { DISTANCE_UNITS, VOLUME_UNITS } from '@/domain/units';
+import { DISTANCE_UNITS, type DistanceUnit, VOLUME_UNITS, type VolumeUnit } from '@/domain/units';
 import { ROLES } from '@/formats/import/columns';
 import { type DateOrder, dateOrderOf } from '@/formats/import/dates';
-import { proposeMapping } from '@/formats/import/mapping';
+import { proposeMapping, proposeUnits } from '@/formats/import/mapping';
 import { columnOf, type Table } from '@/formats/import/table';
 import { useTexts } from '@/i18n/context';
 import { entryTexts } from '@/i18n/texts/entries';
@@ -40,8 +40,9 @@ export function ImportReview({
   const [vehicle, setVehicle] = useState(useActiveVehicle());
   const format = useVehicleFormat(vehicle);
   const [mapping, setMapping] = useState(() => proposeMapping(table));
-  const [distanceUnit, setDistanceUnit] = useState(format.locale.units.distanceUnit);
-  const [volumeUnit, setVolumeUnit] = useState(format.locale.units.volumeUnit);
+  const proposed = proposeUnits(table, mapping, format.locale.units);
+  const [distanceUnit = proposed.distanceUnit, setDistanceUnit] = useState<DistanceUnit>();
+  const [volumeUnit = proposed.volumeUnit, setVolumeUnit] = useState<VolumeUnit>();
   const [answeredOrder, setOrder] = useState<DateOrder | null>(null);
   const evidentOrder = useMemo(
     () => dateOrderOf(columnOf(table, mapping.date)),
@@ -78,12 +79,13 @@ export function ImportReview({
         plan && (
           <Button
             label={texts.start(terms.entries(plan.entries.length))}
-            disabled={!dateOrder}
+            disabled={!dateOrder || mapping.date === undefined}
             onPress={() => start(plan)}
           />
         )
       }
     >
+      {mapping.date === undefined && <Banner tone="warning" message={texts.needsDate} />}
       {!evidentOrder && (
         <Section title={texts.dateOrder}>
           <Segmented

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Fuel from 'lucide-react-native/icons/fuel';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { readUsedTypes } from '@/data/timeline';
 import { ENTRY_TYPES, type EntryType } from '@/domain/entry';
@@ -31,7 +31,7 @@ import { Text } from '@/ui/Text';
 import { VehicleSwitcher } from '@/ui/VehicleSwitcher';
 import { AddButtons } from './AddButtons';
 import { EntryRow, type Remark } from './EntryRow';
-import { useTimeline } from './useTimeline';
+import { type TimelineItem, useTimeline } from './useTimeline';
 
 function remarksOf(analysis: Analysis | undefined): Map<string, Remark> {
   const remarks = new Map<string, Remark>();
@@ -66,6 +66,9 @@ export function TimelineScreen({ notices }: SlotProps): ReactNode {
   // The whole log is read only once the first page is there.
   const analysis = useAnalysis(vehicle, items !== undefined).data;
   const remarks = useMemo(() => remarksOf(analysis), [analysis]);
+  const list = useRef<FlashListRef<TimelineItem>>(null);
+  const newest = items?.[0]?.key;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [newest]);
   const toggle = (type: EntryType): void =>
     setChosen(types.includes(type) ? types.filter((other) => other !== type) : [...types, type]);
 
@@ -108,6 +111,7 @@ export function TimelineScreen({ notices }: SlotProps): ReactNode {
       ) : items.length > 0 ? (
         <FlashList
           key={`${vehicle.id} ${types.join()}`}
+          ref={list}
           data={items}
           keyExtractor={({ key }) => key}
           getItemType={({ kind }) => kind}

@@ -1,6 +1,13 @@
 import { DateTime } from 'luxon';
 import { LIMITS } from '@/domain/limits';
-import { localTimeOf, type Moment, momentOfLocalTime, parseLocalTime } from '@/domain/time';
+import {
+  DAY,
+  dayOf,
+  localTimeOf,
+  type Moment,
+  momentOfLocalTime,
+  parseLocalTime,
+} from '@/domain/time';
 
 export type DateOrder = 'dmy' | 'mdy';
 
@@ -25,9 +32,25 @@ export function dateOrderOf(texts: readonly string[]): DateOrder | null {
 
 /** A date without a time gets noon. */
 export function readMoment(text: string, order: DateOrder): Moment | null {
-  const moment = WITH_OFFSET.test(text) ? readInstant(text) : readWallClock(text, order);
+  const moment = WITH_OFFSET.test(text) ? readInstant(text) : readWallClock(asDigits(text), order);
   const year = moment ? new Date(localTimeOf(moment)).getUTCFullYear() : NaN;
   return year >= LIMITS.firstEntryYear && year <= LIMITS.lastYear ? moment : null;
+}
+
+const MONTH_NAMES = 'jan|jän feb mar|mär|mrz apr may|mai jun jul aug sep oct|okt nov dec|dez'
+  .split(' ')
+  .map((names) => new RegExp(`^(${names})`, 'i'));
+const NAMED = /^(?:(\d{1,2})[. -]+)?([a-zä]{3,9})[. -]+(?:(\d{1,2}),? )?(\d{4})(.*)$/i;
+const SERIAL = /^[2-6]\d{4}$/;
+const SERIAL_OF_1970 = 25_569;
+
+/** Rewrites "1. März 2026", "Mar 1, 2026" and a spreadsheet's day number as year-month-day. */
+function asDigits(text: string): string {
+  if (SERIAL.test(text)) return dayOf((Number(text) - SERIAL_OF_1970) * DAY);
+  const [, dayBefore, name, dayAfter, year, clock] = NAMED.exec(text) ?? [];
+  if (!name) return text;
+  const month = MONTH_NAMES.findIndex((names) => names.test(name)) + 1;
+  return `${year}-${month}-${dayBefore ?? dayAfter}${clock}`;
 }
 
 function readInstant(text: string): Moment | null {

@@ -1,5 +1,6 @@
 import { approximate } from '@/domain/exact';
 import { median } from '@/domain/figures/median';
+import type { Units } from '@/domain/units';
 import { readNumbers } from './cells';
 import { type Mapping, mapHeaders } from './columns';
 import { columnOf, type Table } from './table';
@@ -22,6 +23,7 @@ export function proposeMapping(table: Table): Mapping {
       value ? approximate(value) : 0,
     );
 
+  if (!columnOf(table, mapping.full).some(Boolean)) delete mapping.full;
   // A total grows with the quantity; a unit price stays put.
   if (mapping.unitPrice === undefined && isNamed(mapping.total, /^(price|preis)\b/i)) {
     const quantities = valuesOf(mapping.quantity, 'decimals');
@@ -41,4 +43,19 @@ export function proposeMapping(table: Table): Mapping {
     if (Math.min(rises, readings.length - 1 - rises) > readings.length / 4) delete mapping.odometer;
   }
   return mapping;
+}
+
+type FileUnits = Pick<Units, 'distanceUnit' | 'volumeUnit'>;
+
+/** The units that the headers name, else the owner's. */
+export function proposeUnits({ headers }: Table, mapping: Mapping, usual: FileUnits): FileUnits {
+  const odometer = headers[mapping.odometer ?? -1] ?? '';
+  const quantity = headers[mapping.quantity ?? -1] ?? '';
+  const gallon = usual.volumeUnit === 'ukgal' || /\b(uk|imp)/i.test(quantity) ? 'ukgal' : 'usgal';
+  const isMiles = /\b(mi|miles|meilen)\b/i.test(odometer);
+  const isLitres = /lit(er|re)|\bl\b/i.test(quantity);
+  return {
+    distanceUnit: isMiles ? 'mi' : /km/i.test(odometer) ? 'km' : usual.distanceUnit,
+    volumeUnit: /gal/i.test(quantity) ? gallon : isLitres ? 'l' : usual.volumeUnit,
+  };
 }
