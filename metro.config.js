@@ -9,6 +9,14 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (platform === 'web' && name === '@wuba/react-native-echarts/svgChart') {
     return { type: 'sourceFile', filePath: require.resolve(name).replace(/\.js$/, '.web.js') };
   }
+  // jschardet's default build needs Node's zlib, which phones lack too.
+  if (name === 'jschardet') {
+    return context.resolveRequest(
+      { ...context, unstable_conditionNames: ['browser'] },
+      name,
+      platform,
+    );
+  }
   // sqlite-wasm names its workers without "./", which Metro takes for a package.
   const target = /^sqlite3-[\w-]+\.m?js$/.test(name) ? `./${name}` : name;
   return context.resolveRequest(context, target, platform);
