@@ -8,7 +8,9 @@
     />
     <meta name="theme-color" content="#F2F3F7" />
     <meta name="color-scheme" content="light dark" />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="icon-192.png" />
+    <link rel="apple-touch-icon" href="icon-512.png" />
+    <link rel="manifest" href="manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

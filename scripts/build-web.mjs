@@ -3,16 +3,18 @@ import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { join } from 'node:path';
 import { runExpo } from './expo.mjs';
+import { finishWeb } from './finish-web.mjs';
 
 const STAMP = '.cache/web-build';
 const INPUTS = [
   'src',
+  'assets',
   'public',
   'index.ts',
   'app.config.ts',
   'metro.config.js',
   'package-lock.json',
-  'scripts/build-web.mjs',
+  'scripts/build-web.mjs', 'scripts/finish-web.mjs',
 ];
 
 function filesIn(path) {
@@ -32,11 +34,7 @@ const isFresh =
 
 if (!(isFresh && process.argv.includes('--if-stale'))) {
   runExpo(['export', '--platform', 'web']);
-  // The database worker looks for SQLite beside itself.
-  fs.copyFileSync(
-    'node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm',
-    'dist/_expo/static/js/web/sqlite3.wasm',
-  );
+await finishWeb();
   fs.mkdirSync('.cache', { recursive: true });
   fs.writeFileSync(STAMP, sources);
 }

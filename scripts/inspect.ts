@@ -1,99 +1,102 @@
-// Prints what the app makes of CSV files, with the app's own import and statistics code.
+// Prints what the app makes of files, with the app's own import and statistics code.
 import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { createDb } from '@/data/database';
-import { type ImportPlan, planImport, storeImport } from '@/data/import';
-import { migrate } from '@/data/migrations/migrate';
-import { upsertRows } from '@/data/records';
+import { createDb, type Db } from '@/data/database';
+import { storeImport } from '@/data/import';
+import {
+  entryCountOf,
+  type ImportChoices,
+  type ImportPlan,
+  NEW_VEHICLE,
+  planImport,
+} from '@/data/importPlan';
+import { MIGRATIONS, runMigrations } from '@/data/migrations/migrate';
+import { ensureSettings } from '@/data/settings';
+import { readSnapshot } from '@/data/snapshot';
 import { checkLog } from '@/domain/check/checkLog';
-import { SCALE } from '@/domain/exact';
+import type { Entry } from '@/domain/entry';
+import { type Exact, round, SCALE } from '@/domain/exact';
 import { analyseLog } from '@/domain/figures/analysis';
 import { summarise } from '@/domain/figures/summary';
+import { parseNumber } from '@/domain/numberText';
+import { regionalSettings } from '@/domain/settings';
 import { clockOf, dayOf } from '@/domain/time';
-import { DISTANCE_UNITS, VOLUME_UNITS } from '@/domain/units';
-import { buildVehicle } from '@/domain/vehicle';
-import { dateOrderOf } from '@/formats/import/dates';
-import { proposeMapping, proposeUnits } from '@/formats/import/mapping';
+import { DISTANCE_UNITS, storeDistance, VOLUME_UNITS } from '@/domain/units';
+import type { Vehicle } from '@/domain/vehicle';
+import { readImportFile } from '@/formats/import/readFile';
 import { checkSize, Refusal } from '@/formats/import/refusal';
-import { columnOf, readTable } from '@/formats/import/table';
+import { DATE_ORDERS } from '@/formats/import/values/dates';
 import { importTexts } from '@/i18n/texts/import';
 import { memoryConnection } from './memoryConnection';
+
+const text = { type: 'string' } as const;
+const OPTIONS = {
+  distance: text,
+  volume: text,
+  dates: text,
+  battery: text,
+  odometer: text,
+  rate: { ...text, multiple: true },
+} as const;
+const unpaced = (): Promise<void> => Promise.resolve();
 
 function oneOf<const Value>(
   allowed: readonly Value[],
   given: string | undefined,
   option: string,
-): Value {
+): Value | undefined {
   const value = allowed.find((candidate) => candidate === given);
-  if (value === undefined) throw new Error(`--${option} must be one of ${allowed.join(', ')}.`);
+  if (given !== undefined && value === undefined)
+    throw new Error(`--${option} must be one of ${allowed.join(', ')}.`);
   return value;
+}
+
+function positive(given: string | undefined, option: string): Exact | undefined {
+  const value = given === undefined ? undefined : parseNumber(given, '.');
+  if (value === null || (value && value.numerator <= 0n))
+    throw new Error(`--${option} must be a number above 0.`);
+  return value;
+}
+
+function checkAnswered({ lacks, questions, currency }: ImportPlan): void {
+  if (lacks === 'dateColumn') throw new Error('No column holds dates.');
+  if (lacks === 'dateOrder')
+    throw new Error(
+      `The dates fit more than one order of day and month; pass --dates ${questions.dateOrder?.choices.join(' or ')}.`,
+    );
+  if (lacks === 'rate')
+    throw new Error(
+      `The file has amounts in a second currency beside ${currency}; pass ${questions.currencies.map((code) => `--rate ${code}=RATE`).join(' ')}.`,
+    );
 }
 
 const whole = (stored: number | null, scale: number): number | null => stored && stored / scale;
 const rounded = (value: number | null): number | null => value && Number(value.toFixed(3));
 const wallClock = (localTime: number): string => `${dayOf(localTime)}T${clockOf(localTime)}`;
 
-async function inspect(): Promise<object> {
-  const { values: options, positionals: files } = parseArgs({
-    allowPositionals: true,
-    options: {
-      distance: { type: 'string' },
-      volume: { type: 'string' },
-      dates: { type: 'string' },
-      battery: { type: 'string' },
-    },
-  });
-  if (files.length === 0) throw new Error('Name at least one file.');
-  const { default: startSqlite } = await import('@sqlite.org/sqlite-wasm');
-  const db = createDb(memoryConnection(await startSqlite()));
-  await migrate(db);
-  const batteryKWh = Math.round(Number(options.battery) * SCALE.quantity) || null;
-  const vehicle = buildVehicle({
-    id: 'car',
-    name: 'Car',
-    powertrain: 'hybrid',
-    batteryKWh,
-    createdAt: 0,
-  });
-  await upsertRows(db, 'Vehicle', [vehicle]);
-
-  let plan: ImportPlan = { entries: [], skipped: [] };
-  for (const file of files) {
-    checkSize(statSync(file).size);
-    const table = readTable(readFileSync(file));
-    const mapping = proposeMapping(table);
-    if (mapping.date === undefined) throw new Error('No header names a date column.');
-    const order = dateOrderOf(columnOf(table, mapping.date)) ?? options.dates;
-    if (!order)
-      throw new Error('Day and month could be swapped in every date; pass --dates dmy or mdy.');
-    const proposed = proposeUnits(table, mapping, { distanceUnit: 'km', volumeUnit: 'l' });
-    const choices = {
-      mapping,
-      dateOrder: oneOf(['dmy', 'mdy'], order, 'dates'),
-      distanceUnit: oneOf(DISTANCE_UNITS, options.distance ?? proposed.distanceUnit, 'distance'),
-      volumeUnit: oneOf(VOLUME_UNITS, options.volume ?? proposed.volumeUnit, 'volume'),
-    };
-    plan = await planImport(db, table, choices, vehicle);
-    await storeImport({ db, now: () => 0, newId: randomUUID }, plan);
-  }
-
-  const entries = await db.selectFrom('Entry').selectAll().execute();
+function figuresOf(vehicle: Vehicle, entries: Entry[]): object {
   const byId = new Map(entries.map((entry) => [entry.id, entry]));
   const analysis = analyseLog(vehicle, entries);
   const summary = summarise(analysis, { tariffs: [], fuelFactors: [] });
   return {
-    format: 'csv',
-    imported: plan.entries.length,
-    skipped: plan.skipped,
     totalCost: whole(summary.totalCost, SCALE.money),
     distanceKm: summary.distance && Math.round(summary.distance / SCALE.distance),
     costPerKm: rounded(summary.costPerKm),
-    consumption: summary.energies.flatMap(({ energy, consumption }) =>
-      consumption
-        ? { energy, per100Km: rounded(consumption.per100Km), method: consumption.method }
-        : [],
-    ),
+    consumption: summary.energies.flatMap(({ energy, consumption, estimate }): object[] => {
+      if (consumption)
+        return [{ energy, per100Km: rounded(consumption.per100Km), method: consumption.method }];
+      return estimate
+        ? [
+            {
+              energy,
+              per100Km: rounded(estimate.per100Km),
+              method: 'estimate',
+              plusMinus: rounded(estimate.plusMinus),
+            },
+          ]
+        : [];
+    }),
     findings: checkLog(analysis).map(({ kind, localTime }) => ({
       kind,
       dateTime: wallClock(localTime),
@@ -108,6 +111,88 @@ async function inspect(): Promise<object> {
       fullFill: entry.fullFill,
       note: byId.get(entry.id)?.note,
     })),
+  };
+}
+
+async function emptyDb(): Promise<Db> {
+  const { default: startSqlite } = await import('@sqlite.org/sqlite-wasm');
+  const db = createDb(memoryConnection(await startSqlite()));
+  await runMigrations(db, MIGRATIONS, 0);
+  await ensureSettings(db, regionalSettings(null, 'EUR'));
+  return db;
+}
+
+async function inspect(): Promise<object> {
+  const { values: options, positionals: paths } = parseArgs({
+    allowPositionals: true,
+    options: OPTIONS,
+  });
+  if (paths.length === 0) throw new Error('Name at least one file.');
+  const [battery, odometer] = [
+    positive(options.battery, 'battery'),
+    positive(options.odometer, 'odometer'),
+  ];
+  const distanceUnit = oneOf(DISTANCE_UNITS, options.distance, 'distance');
+  const choices: ImportChoices = {
+    defaultName: 'Vehicle',
+    distanceUnit,
+    volumeUnit: oneOf(VOLUME_UNITS, options.volume, 'volume'),
+    dateOrder: oneOf(DATE_ORDERS, options.dates, 'dates'),
+    latestReading: odometer && storeDistance(odometer, distanceUnit ?? 'km'),
+    rates: Object.fromEntries(
+      (options.rate ?? []).map((pair) => [
+        pair.slice(0, 3).toUpperCase(),
+        positive(pair.slice(4), 'rate'),
+      ]),
+    ),
+  };
+  const store = { db: await emptyDb(), now: Date.now, newId: randomUUID };
+
+  let plan: ImportPlan | undefined;
+  let firstVehicle: string | undefined;
+  for (const path of paths) {
+    checkSize(statSync(path).size);
+    const file = await readImportFile(readFileSync(path), unpaced);
+    plan = await planImport(store, file, choices, unpaced);
+    const [only, another] = plan.shares;
+    if (firstVehicle && only?.target === NEW_VEHICLE && !another) {
+      plan = await planImport(
+        store,
+        file,
+        { ...choices, targets: { [only.nameInFile]: firstVehicle } },
+        unpaced,
+      );
+    }
+    checkAnswered(plan);
+    const { createdVehicles } = await storeImport(store, plan, '', unpaced);
+    firstVehicle ??= createdVehicles[0];
+  }
+
+  const { Vehicle: vehicles, Entry: entries } = await readSnapshot(store.db);
+  const [main, ...others] = vehicles
+    .map((vehicle) => ({
+      ...vehicle,
+      batteryKWh: battery ? round(battery, SCALE.quantity) : null,
+      own: entries.filter(({ vehicleId }) => vehicleId === vehicle.id),
+    }))
+    .sort((a, b) => b.own.length - a.own.length);
+  return {
+    format: plan?.source.id,
+    imported: plan && entryCountOf(plan),
+    skipped: plan?.skipped,
+    ...(main
+      ? figuresOf(main, main.own)
+      : {
+          totalCost: 0,
+          distanceKm: null,
+          costPerKm: null,
+          consumption: [],
+          findings: [],
+          entries: [],
+        }),
+    ...(others.length > 0 && {
+      otherVehicles: others.map((other) => ({ name: other.name, ...figuresOf(other, other.own) })),
+    }),
   };
 }
 

@@ -31,9 +31,10 @@ export async function openTestStore(
   connection = emptyConnection(),
 ): Promise<TestStore> {
   const db = createDb(connection);
-  await migrate(db);
+  const clock = { now: Date.UTC(2026, 5, 15, 10) };
+  const store = { db, files: memoryFiles(), clock, now: () => clock.now, newId: randomUUID };
+  await migrate(store);
   await ensureSettings(db, regionalSettings('DE', 'EUR'));
   await seed(db, rows);
-  const clock = { now: Date.UTC(2026, 5, 15, 10) };
-  return { db, files: memoryFiles(), clock, now: () => clock.now, newId: randomUUID };
+  return store;
 }

@@ -1,10 +1,13 @@
+import type { Attachment } from '@/domain/attachment';
 import { emissionOf } from '@/domain/emissions';
 import type { Neighbours } from '@/domain/entryWarnings';
 import type { Entry, Receipt } from '@/domain/entry';
 import { isFill } from '@/domain/entry';
 import type { Db } from './database';
+import { dropDrafts } from './drafts';
 import { deleteRecords, listOf, saveRecords } from './records';
 import type { Store } from './store';
+import { pathsOf, removeUnusedFiles } from './storedFiles';
 import { readFactors } from './tariffs';
 
 export function readEntries(db: Db, ids: readonly string[]): Promise<Entry[]> {
@@ -34,25 +37,27 @@ export async function writeEntries(trx: Db, entries: readonly Entry[], now: numb
   await saveRecords(trx, 'Entry', withEmissions, now);
 }
 
-/** Applies one change to several entries, all or nothing. */
-export async function changeEntries(
+/** Applies one change to several entries, all or nothing, and returns them as they were. */
+export function changeEntries(
   { db, now }: Store,
   ids: readonly string[],
   change: (entry: Entry) => Entry,
-): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    await writeEntries(trx, (await readEntries(trx, ids)).map(change), now());
+): Promise<FormerEntries> {
+  return db.transaction().execute(async (trx) => {
+    const entries = await readEntries(trx, ids);
+    await writeEntries(trx, entries.map(change), now());
+    return { entries, receipts: [] };
   });
 }
 
-/** What it takes to bring deleted entries back. */
-export interface DeletedEntries {
+/** What it takes to bring changed or deleted entries back. */
+export interface FormerEntries {
   entries: Entry[];
   receipts: Receipt[];
 }
 
 /** Leaves the receipts' files, so that the deletion can be undone. */
-export function deleteEntries({ db, now }: Store, ids: readonly string[]): Promise<DeletedEntries> {
+export function deleteEntries({ db, now }: Store, ids: readonly string[]): Promise<FormerEntries> {
   return db.transaction().execute(async (trx) => {
     const deleted = {
       entries: await readEntries(trx, ids),
@@ -63,15 +68,43 @@ export function deleteEntries({ db, now }: Store, ids: readonly string[]): Promi
   });
 }
 
-export async function restoreEntries({ db, now }: Store, deleted: DeletedEntries): Promise<void> {
+export async function restoreEntries({ db, now }: Store, deleted: FormerEntries): Promise<void> {
   await db.transaction().execute(async (trx) => {
     await saveRecords(trx, 'Entry', deleted.entries, now());
     await saveRecords(trx, 'Receipt', deleted.receipts, now());
   });
 }
 
-export async function saveEntry({ db, now }: Store, entry: Entry): Promise<void> {
-  await db.transaction().execute((trx) => writeEntries(trx, [entry], now()));
+/** Stores the form's entry with exactly these receipts, and drops its draft. */
+export async function saveEntry(
+  store: Store,
+  entry: Entry,
+  receipts: readonly Attachment[] = [],
+): Promise<void> {
+  const now = store.now();
+  const unused = await store.db.transaction().execute(async (trx) => {
+    const stored = await readReceipts(trx, [entry.id]);
+    const removed = stored.filter(({ id }) => !receipts.some((kept) => kept.id === id));
+    const added = receipts.filter(({ id }) => !stored.some((kept) => kept.id === id));
+    await writeEntries(trx, [entry], now);
+    await deleteRecords(
+      trx,
+      'Receipt',
+      removed.map(({ id }) => id),
+      now,
+    );
+    for (const [index, { id, filePath, mime }] of added.entries()) {
+      // A millisecond apart, since they are shown in this order.
+      await saveRecords(
+        trx,
+        'Receipt',
+        [{ id, filePath, mime, entryId: entry.id, updatedAt: 0 }],
+        now + index,
+      );
+    }
+    return [...pathsOf(removed), ...(await dropDrafts(trx, ({ id }) => id === entry.id))];
+  });
+  await removeUnusedFiles(store, unused);
 }
 
 /** The nearest other entries with a reading, by time. */
@@ -110,4 +143,15 @@ export async function readLastTariffId(db: Db, vehicleId: string): Promise<strin
     .limit(1)
     .executeTakeFirst();
   return last?.tariffId ?? null;
+}
+
+/** The rate last typed for each foreign currency, the most recent first. */
+export function readLastRates(db: Db): Promise<Pick<Entry, 'foreignCurrency' | 'exchangeRate'>[]> {
+  return db
+    .selectFrom('Entry')
+    .select((eb) => ['foreignCurrency', 'exchangeRate', eb.fn.max('updatedAt').as('latest')])
+    .where('foreignCurrency', 'is not', null)
+    .groupBy('foreignCurrency')
+    .orderBy('latest', 'desc')
+    .execute();
 }

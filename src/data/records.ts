@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import type { RecordTables } from '@/domain/records';
 import type { Db } from './database';
-import type { RecordTables, Tables } from './tables';
+import type { Tables } from './tables';
 
 const ROWS_PER_STATEMENT = 2000;
 
-function* batches<Item>(items: readonly Item[]): Generator<Item[]> {
+export function* batches<Item>(items: readonly Item[]): Generator<Item[]> {
   for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
     yield items.slice(start, start + ROWS_PER_STATEMENT);
   }

@@ -1,33 +1,9 @@
+import type { CatalogRecord } from '@/domain/catalog';
 import type { FuelFactor } from '@/domain/emissions';
-import type { Entry, Receipt } from '@/domain/entry';
-import type { RecurringCost } from '@/domain/recurringCost';
-import type { Reminder } from '@/domain/reminder';
+import type { RecordTables, Tombstone } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
-import type { Tariff } from '@/domain/tariff';
-import type { Vehicle, VehiclePhoto } from '@/domain/vehicle';
 
-/** The owner's rows that have an `id`, and leave a tombstone when deleted. */
-export interface RecordTables {
-  Vehicle: Vehicle;
-  VehiclePhoto: VehiclePhoto;
-  Entry: Entry;
-  Receipt: Receipt;
-  Tariff: Tariff;
-  Reminder: Reminder;
-  RecurringCost: RecurringCost;
-}
-
-export interface Tombstone {
-  id: string;
-  tableName: keyof RecordTables;
-  deletedAt: number;
-}
-
-export interface CatalogModel {
-  makeId: number;
-  makeName: string;
-  modelId: number;
-  modelName: string;
+export interface CatalogModel extends CatalogRecord {
   /** Normalised, since LIKE ignores case only in ASCII. */
   searchText: string;
   rank: number;

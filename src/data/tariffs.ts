@@ -47,3 +47,15 @@ export function saveFuelFactors(
     factors.map((factor) => ({ ...factor, updatedAt: now() })),
   );
 }
+
+export async function unpricedChargeIds(db: Db, vehicleId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('Entry')
+    .select('id')
+    .where('vehicleId', '=', vehicleId)
+    .where('type', '=', 'charge')
+    .where('totalCost', 'is', null)
+    .where('quantity', 'is not', null)
+    .execute();
+  return rows.map(({ id }) => id);
+}

@@ -1,7 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
-import type { Entry, EntryType } from '@/domain/entry';
+import { type Entry, ENTRY_TYPES, type EntryType } from '@/domain/entry';
 import { DAY, localTimeOf, monthOf, monthRange } from '@/domain/time';
 import type { Db } from './database';
+import { listOf } from './records';
 
 export interface TimelineFilter {
   vehicleId: string;
@@ -68,12 +69,19 @@ export async function readTimelinePage(
   };
 }
 
+/** One index lookup per type, however long the log. */
 export async function readUsedTypes(db: Db, vehicleId: string): Promise<EntryType[]> {
-  const rows = await db
+  const { rows } = await sql<{ value: EntryType }>`
+    select value from ${listOf(ENTRY_TYPES)}
+    where exists (select 1 from Entry where vehicleId = ${vehicleId} and type = value)`.execute(db);
+  return rows.map(({ value }) => value);
+}
+
+export async function readMatchingIds(db: Db, filter: TimelineFilter): Promise<string[]> {
+  const { packed } = await db
     .selectFrom('Entry')
-    .select('type')
-    .distinct()
-    .where('vehicleId', '=', vehicleId)
-    .execute();
-  return rows.map(({ type }) => type);
+    .where(matches(filter))
+    .select(sql<string>`json_group_array(id)`.as('packed'))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(packed) as string[];
 }

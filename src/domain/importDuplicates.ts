@@ -17,7 +17,7 @@ export function duplicateDetector(existing: readonly Comparable[]): (row: Entry)
   const byKey = new Map<string, Comparable[]>();
   for (const entry of existing) {
     // It also matches by the values it came with, so fixing a typo does not let the row back in.
-    for (const key of [importKeyOf(entry), entry.importKey ?? '']) {
+    for (const key of new Set([importKeyOf(entry), entry.importKey ?? importKeyOf(entry)])) {
       const sharing = byKey.get(key) ?? [];
       sharing.push(entry);
       byKey.set(key, sharing);
@@ -36,10 +36,12 @@ export function duplicateDetector(existing: readonly Comparable[]): (row: Entry)
       if (seenInFile.has(whole)) return true;
       seenInFile.add(whole);
     }
-    const candidates = byKey.get(importKeyOf(row)) ?? [];
-    let match = candidates.pop();
-    while (match && absorbed.has(match)) match = candidates.pop();
-    if (match) absorbed.add(match);
-    return match !== undefined;
+    for (const key of [row.importKey ?? '', importKeyOf(row)]) {
+      const candidates = byKey.get(key) ?? [];
+      let match = candidates.pop();
+      while (match && absorbed.has(match)) match = candidates.pop();
+      if (match) return Boolean(absorbed.add(match));
+    }
+    return false;
   };
 }

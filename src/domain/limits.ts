@@ -16,4 +16,14 @@ export const LIMITS = {
   lastYear: 2099,
   photosPerVehicle: 10,
   receiptsPerEntry: 5,
+  /** Of a picked photo or receipt. */
+  fileMegabytes: 25,
+  megapixels: 250,
+  /** Of a stored image, in pixels. */
+  longEdge: 2000,
+  /** Of a term or an interval. */
+  months: 240,
+  noticeDays: 365,
+  /** Home currency per foreign unit. */
+  exchangeRate: 100_000,
 } as const;

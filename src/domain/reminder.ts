@@ -27,3 +27,24 @@ export interface Reminder {
   state: ReminderState;
   updatedAt: number;
 }
+
+export function blankReminder(id: string, vehicleId: string): Reminder {
+  return {
+    id,
+    vehicleId,
+    kind: 'inspection',
+    title: '',
+    fireAt: null,
+    dueOdometerKm: null,
+    repeatMonths: null,
+    repeatKm: null,
+    repeatFrom: 'done',
+    anchorDay: null,
+    noticeDays: null,
+    snoozedUntil: null,
+    note: null,
+    notificationId: null,
+    state: 'notScheduled',
+    updatedAt: 0,
+  };
+}

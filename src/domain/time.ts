@@ -1,6 +1,7 @@
 // Plain arithmetic instead of luxon: these run per entry, and the phone's engine has no JIT.
 
 export const MINUTE = 60_000;
+export const HOUR = 3_600_000;
 export const DAY = 86_400_000;
 
 /** A calendar day as YYYY-MM-DD. */
@@ -73,5 +74,20 @@ export function momentOfLocalTime(localTime: number): Moment {
 }
 
 export function today(now: number): Day {
-  return dayOf(localTimeOf(momentAt(now)));
+  return dayOf(localTimeAt(now));
+}
+
+/** The wall clock of an instant in the device's time zone. */
+export function localTimeAt(instant: number): number {
+  return localTimeOf(momentAt(instant));
+}
+
+export function dayOfMonth(localTime: number): number {
+  return new Date(localTime).getUTCDate();
+}
+
+/** On `day` of that month, or on its last day if it is shorter. */
+export function addMonths(localTime: number, months: number, day = dayOfMonth(localTime)): number {
+  const { from, to } = monthRange(monthOf(localTime) + months);
+  return Math.min(from + (day - 1) * DAY, to - DAY) + localTime - dayNumberOf(localTime) * DAY;
 }

@@ -1,7 +1,7 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 import type { Connection } from './database.types';
 
-export async function openConnection(): Promise<Connection> {
-  const database = await openAsync({ name: 'vehicle-expense-log.sqlite' });
+export async function openConnection(name: string): Promise<Connection> {
+  const database = await openAsync({ name });
   return { execute: (sql, parameters) => database.execute(sql, parameters) };
 }

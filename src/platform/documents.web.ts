@@ -1,12 +1,26 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedDocument } from './documents.types';
+import type * as Phone from './documents';
+import { safeFileName } from './fileName';
 
-export async function pickDocument(): Promise<PickedDocument | null> {
-  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  if (!file) return null;
+const DOWNLOAD_MS = 60_000;
+
+export const pickDocument: typeof Phone.pickDocument = async (type = ['*/*']) => {
+  const { file, uri } = (await getDocumentAsync({ type, base64: false })).assets?.[0] ?? {};
+  if (!file || !uri) return null;
   return {
     name: file.name,
     size: file.size,
-    bytes: async () => new Uint8Array(await file.arrayBuffer()),
+    uri,
+    read: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
   };
-}
+};
+
+export const shareDocument: typeof Phone.shareDocument = async ({ name, mime, write }) => {
+  // The browser keeps blobs outside the page's memory, and on disk once they are large.
+  const parts: Blob[] = [];
+  await write((chunk) => Promise.resolve(void parts.push(new Blob([chunk]))));
+  const href = URL.createObjectURL(new Blob(parts, { type: mime }));
+  Object.assign(document.createElement('a'), { href, download: safeFileName(name) }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+};

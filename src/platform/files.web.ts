@@ -5,6 +5,10 @@ async function folder(): Promise<FileSystemDirectoryHandle> {
   return root.getDirectoryHandle('files', { create: true });
 }
 
+export async function storedFile(name: string): Promise<File> {
+  return (await (await folder()).getFileHandle(name)).getFile();
+}
+
 export const files: FileStore = {
   async write(name, bytes) {
     const handle = await (await folder()).getFileHandle(name, { create: true });
@@ -12,10 +16,7 @@ export const files: FileStore = {
     await writable.write(bytes);
     await writable.close();
   },
-  async read(name) {
-    const handle = await (await folder()).getFileHandle(name);
-    return new Uint8Array(await (await handle.getFile()).arrayBuffer());
-  },
+  read: async (name) => new Uint8Array(await (await storedFile(name)).arrayBuffer()),
   async remove(name) {
     await (await folder()).removeEntry(name).catch((error: unknown) => {
       if (!(error instanceof DOMException && error.name === 'NotFoundError')) throw error;

@@ -1,4 +1,10 @@
-import { QueryClient, QueryClientProvider, skipToken, useQuery } from '@tanstack/react-query';
+import {
+  QueryClient,
+  QueryClientProvider,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { readSettings } from '@/data/settings';
@@ -36,6 +42,7 @@ async function readSession({ db }: Store): Promise<Session> {
 
 function Start(): ReactNode {
   const [isOpenElsewhere, setOpenElsewhere] = useState(false);
+  const client = useQueryClient();
   const [initialSettings] = useState(deviceSettings);
   const opening = useQuery({
     queryKey: ['store'],
@@ -44,7 +51,7 @@ function Start(): ReactNode {
   });
   const store = opening.data;
   const session = useQuery({
-    queryKey: ['session'],
+    queryKey: ['session', opening.dataUpdatedAt],
     queryFn: store ? () => readSession(store) : skipToken,
   });
   const failed = [opening, session].find(({ error }) => error);
@@ -58,7 +65,10 @@ function Start(): ReactNode {
           </SessionContext>
         </StoreContext>
       ) : failed ? (
-        <StartFailure error={failed.error} onRetry={() => failed.refetch()} />
+        <StartFailure
+          error={failed.error}
+          onRetry={() => opening.refetch().then(() => client.invalidateQueries())}
+        />
       ) : (
         isOpenElsewhere && <OpenElsewhere />
       )}

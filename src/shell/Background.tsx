@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { CrashGuard } from './CrashGuard';
 import { features } from './features';
 import { lazyScreen } from './lazyScreen';
 
@@ -13,5 +14,12 @@ export function Background(): ReactNode {
     const timer = setTimeout(() => setStarted(true), HEAD_START_MS);
     return () => clearTimeout(timer);
   }, []);
-  return hasStarted && jobs.map((Job, index) => <Job key={index} />);
+  return (
+    hasStarted &&
+    jobs.map((Job, index) => (
+      <CrashGuard key={index} fallback={() => null}>
+        <Job />
+      </CrashGuard>
+    ))
+  );
 }

@@ -1,33 +1,76 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { useTexts } from '@/i18n/context';
+import { commonTexts } from '@/i18n/texts/common';
 import { termTexts } from '@/i18n/texts/terms';
-import type { Load } from '@/state/feature';
-import type { RouteList } from '@/state/routes';
+import type { Load, SlotProps } from '@/state/feature';
+import { type RouteList, useNavigate } from '@/state/routes';
 import { useSession } from '@/state/session';
+import { Button } from '@/ui/Button';
 import { useColors, useScheme } from '@/ui/theme';
+import { browserLinking } from './addresses';
 import { Background } from './Background';
+import { CrashGuard } from './CrashGuard';
 import { features } from './features';
 import { lazyScreen } from './lazyScreen';
 import { Notices } from './Notices';
+import { Failure } from './StartScreens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RouteList>();
 
+const declared = (kind: 'screens' | 'vehicleScreens'): [keyof RouteList, Load<SlotProps>][] =>
+  features.flatMap(
+    (feature) => Object.entries(feature[kind] ?? {}) as [keyof RouteList, Load<SlotProps>][],
+  );
+
 function screensOf(kind: 'screens' | 'vehicleScreens'): ReactNode[] {
-  return features
-    .flatMap((feature) => Object.entries(feature[kind] ?? {}) as [keyof RouteList, Load<object>][])
-    .map(([name, load]) => <Stack.Screen key={name} name={name} component={lazyScreen(load)} />);
+  return declared(kind).map(([name, load]) => {
+    const Content = lazyScreen(load);
+    const notices = <Notices slot={name} />;
+    const WithNotices = (props: object): ReactNode => <Content {...props} notices={notices} />;
+    return <Stack.Screen key={name} name={name} component={WithNotices} />;
+  });
 }
 
 const screens = screensOf('screens');
 const vehicleScreens = screensOf('vehicleScreens');
+const names: string[] = [...declared('screens'), ...declared('vehicleScreens')].map(
+  ([name]) => name,
+);
+const linking = Platform.OS === 'web' ? browserLinking((name) => names.includes(name)) : undefined;
 
 function Home(): ReactNode {
   const { active } = useSession();
   return active ? <Tabs /> : <OnboardingScreen notices={<Notices slot="Onboarding" />} />;
+}
+
+function Crashed(props: { error: unknown; onRetry: () => void }): ReactNode {
+  const texts = useTexts(commonTexts);
+  const navigation = useNavigate();
+  return (
+    <Failure title="crashed" {...props}>
+      {navigation.canGoBack() && (
+        <Button kind="secondary" label={texts.back} onPress={() => navigation.goBack()} />
+      )}
+      <Button
+        kind="secondary"
+        label={texts.restore}
+        onPress={() => navigation.navigate('Restore')}
+      />
+    </Failure>
+  );
+}
+
+function guarded({ children }: { children: ReactNode }): React.JSX.Element {
+  return (
+    <CrashGuard fallback={(error, retry) => <Crashed error={error} onRetry={retry} />}>
+      {children}
+    </CrashGuard>
+  );
 }
 
 export function Navigator(): ReactNode {
@@ -42,8 +85,12 @@ export function Navigator(): ReactNode {
   }, [colors, dark]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ formatter: () => appName }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => appName }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
         <Stack.Screen name="Home" component={Home} />
         {screens}
         {active && vehicleScreens}

@@ -3,11 +3,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '@/i18n/context';
 import { termTexts } from '@/i18n/texts/terms';
 import type { TabRoutes } from '@/state/routes';
+import { CountBadge } from '@/ui/CountBadge';
 import { type Glyph, Icon } from '@/ui/Icon';
 import { useColors, useIsWide } from '@/ui/theme';
 import { features } from './features';
@@ -25,6 +26,14 @@ const GLYPHS: [keyof TabRoutes, Glyph][] = [
   ['Settings', Settings],
 ];
 
+/** Counts by itself, so that a new count draws the badge and not the tabs. */
+function badgeOf(useCount: (() => number) | undefined): ComponentType | undefined {
+  if (!useCount) return undefined;
+  return function Badge() {
+    return <CountBadge count={useCount()} />;
+  };
+}
+
 const tabs = GLYPHS.flatMap(([name, glyph]) =>
   features.flatMap((feature) => {
     const load = feature.tabs?.[name];
@@ -32,7 +41,7 @@ const tabs = GLYPHS.flatMap(([name, glyph]) =>
     const Content = lazyScreen(load);
     const notices = <Notices slot={name} />;
     const TabScreen = (): ReactNode => <Content notices={notices} />;
-    return { name, glyph, component: TabScreen };
+    return { name, glyph, component: TabScreen, Badge: badgeOf(feature.badges?.[name]) };
   }),
 );
 
@@ -43,6 +52,7 @@ export function Tabs(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      backBehavior="history"
       screenOptions={{
         headerShown: false,
         tabBarPosition: isWide ? 'left' : 'bottom',
@@ -57,7 +67,7 @@ export function Tabs(): ReactNode {
         tabBarStyle: isWide ? { minWidth: SIDEBAR_WIDTH } : { height: BAR_HEIGHT + bottom },
       }}
     >
-      {tabs.map(({ name, glyph, component }) => (
+      {tabs.map(({ name, glyph, component, Badge }) => (
         <Tab.Screen
           key={name}
           name={name}
@@ -66,7 +76,10 @@ export function Tabs(): ReactNode {
             title: tab[name],
             tabBarAccessibilityLabel: tab[name],
             tabBarIcon: ({ focused }) => (
-              <Icon glyph={glyph} color={focused ? 'accent' : 'muted'} />
+              <>
+                <Icon glyph={glyph} color={focused ? 'accent' : 'muted'} />
+                {Badge && <Badge />}
+              </>
             ),
           }}
         />

@@ -24,7 +24,7 @@ export function analysisQuery({ db }: Store, vehicle: Vehicle): AnalysisQuery {
 
 /** Reads the whole log. Keep it disabled until what the owner waits for is on screen. */
 export function useAnalysis(vehicle: Vehicle, enabled = true): UseQueryResult<Analysis> {
-  return useQuery({ ...analysisQuery(useStore(), vehicle), enabled });
+  return useQuery({ ...analysisQuery(useStore(), vehicle), enabled, subscribed: enabled });
 }
 
 export function useFactors(): UseQueryResult<EmissionFactors> {

@@ -29,6 +29,8 @@ export interface Form<Values> {
 
 interface Options<Values, Result> {
   initial: Values;
+  /** A draft to go on with. */
+  resumed?: Values;
   /** The domain's rules: texts in, a record or problems out. */
   parse: (values: Values) => Parsed<Result>;
   /** Resolving to false keeps the form open, as when a warning was not accepted. */
@@ -47,7 +49,7 @@ export function useTextForm<Values extends object, Result>(
   const hasSaved = useRef(false);
 
   // One field holds all values, since the rules span fields and the domain checks them together.
-  const defaultValues: { all: object } = { all: initial };
+  const [defaultValues] = useState<{ all: object }>({ all: { ...initial, ...options.resumed } });
   const form = useForm({
     defaultValues,
     onSubmit: async ({ value }) => {

@@ -4,8 +4,11 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { EntryType } from '@/domain/entry';
+import type { RangeChoice } from '@/domain/figures/range';
+import type { FigureName } from '@/i18n/figureCards';
 
 export type TabRoutes = Record<'Timeline' | 'Statistics' | 'Reminders' | 'Settings', undefined>;
+type OverRange = { range?: RangeChoice } | undefined;
 
 /** Parameters are strings, so that an address can hold them. */
 export interface Routes {
@@ -13,17 +16,34 @@ export interface Routes {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   VehicleList: undefined;
   VehicleEditor: { vehicleId?: string } | undefined;
-  /** `entryId` edits. Otherwise it is a new entry, for the active vehicle. */
-  EntryEditor: {
-    entryId?: string;
-    type?: EntryType;
-    preset?: 'replacedOdometer';
-  };
+  /** `entryId` edits an entry or resumes its draft. Otherwise it is a new one, by default for the active vehicle. */
+  EntryEditor:
+    | {
+        entryId?: string;
+        vehicleId?: string;
+        type?: EntryType;
+        note?: string;
+        preset?: 'replacedOdometer';
+      }
+    | undefined;
   Tariffs: undefined;
   FuelFactors: undefined;
   TariffEditor: { tariffId?: string } | undefined;
+  Working: { figure?: FigureName; range?: RangeChoice } | undefined;
+  Trends: OverRange;
+  Power: OverRange;
+  Compare: OverRange;
+  Report: OverRange;
+  ChargingStatement: undefined;
   LogCheck: undefined;
+  ReminderEditor: { reminderId?: string } | undefined;
+  RecurringEditor: { costId?: string } | undefined;
+  BudgetEditor: undefined;
   Import: undefined;
+  CsvExport: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  About: undefined;
 }
 
 export type RouteList = { [Name in keyof Routes]: Routes[Name] };

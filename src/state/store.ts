@@ -16,25 +16,29 @@ export function useStore(): Store {
   return store;
 }
 
-/** Reads through the cache, and again after every write. `key` names all that `read` depends on. */
+/**
+ * Reads through the cache, and again after every write. `key` names all that `read` depends on.
+ * With `once` it is read when the screen opens and never again, as a form's starting point is.
+ */
 export function useRead<Data>(
   key: readonly unknown[],
   read: (store: Store) => Promise<Data>,
-  options: { enabled?: boolean; gcTime?: number; keepsPrevious?: boolean } = {},
+  options: { enabled?: boolean; gcTime?: number; keepsPrevious?: boolean; once?: true } = {},
 ): UseQueryResult<Data> {
   const store = useStore();
-  const { keepsPrevious, ...rest } = options;
+  const { keepsPrevious, once, ...rest } = options;
   return useQuery({
     queryKey: key,
     queryFn: () => read(store),
     ...(keepsPrevious && { placeholderData: keepPreviousData }),
+    ...(once && { gcTime: 0, staleTime: 'static' }),
     ...rest,
   });
 }
 
 /** Keys that start with this read a whole log. They wait until the quick reads are on screen. */
 export const WHOLE_LOG = 'wholeLog';
-const PAINT_MS = 60;
+export const PAINT_MS = 60;
 
 export type Write = <Result>(
   operation: (store: Store) => Promise<Result>,
@@ -56,7 +60,9 @@ export function useWrite(): Write {
         await client.cancelQueries(wholeLogs);
         await client.invalidateQueries({ ...wholeLogs, refetchType: 'none' });
       }
-      const quickReads = { predicate: ({ queryKey }: Query) => queryKey[0] !== WHOLE_LOG };
+      const quickReads = {
+        predicate: (query: Query) => query.queryKey[0] !== WHOLE_LOG && !query.isStatic(),
+      };
       // A first read that began before the write would otherwise be taken for fresh.
       await client.cancelQueries(quickReads);
       await client.invalidateQueries(quickReads);

@@ -19,20 +19,20 @@ interface Props extends Omit<ScreenProps, 'footer'> {
   form: FormStatus;
   /** Where to go once the form is finished. The default is back. */
   onFinished?: () => void;
-  onDiscard?: () => void;
+  onDiscard?: () => Promise<void>;
 }
 
 /** A form with Save above the keyboard. Leaving it with changes asks first. */
 export function FormScreen({ form, onFinished, onDiscard, ...screen }: Props): ReactNode {
   const texts = useTexts(commonTexts);
   const navigation = useNavigation();
-  const { confirm } = useDialogs();
+  const { confirm, showFailure } = useDialogs();
 
   usePreventRemove(form.isChanged && !form.isFinished, ({ data }) => {
     const { discardTitle: title, discard: action, keepEditing: dismiss } = texts;
-    void confirm({ title, action, dismiss, danger: true }).then((discards) => {
+    void confirm({ title, action, dismiss, danger: true }).then(async (discards) => {
       if (!discards) return;
-      onDiscard?.();
+      await onDiscard?.().catch(showFailure);
       navigation.dispatch(data.action);
     });
   });

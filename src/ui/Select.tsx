@@ -32,9 +32,9 @@ export function ChoiceSheet<Value>(
   return (
     <Sheet title={label} onClose={onClose}>
       <Group role="radiogroup" aria-label={label}>
-        {choices.map((choice) => (
+        {choices.map((choice, index) => (
           <ListRow
-            key={String(choice.value)}
+            key={index}
             role="radio"
             aria-checked={choice.value === value}
             title={choice.label}

@@ -71,6 +71,8 @@ export const initial: string[] = [
     updatedAt integer not null
   ) strict`,
   'create index EntryByTime on Entry (vehicleId, dateTime, odometerKm, type)',
+  'create index EntryAbroad on Entry (foreignCurrency) where foreignCurrency is not null',
+  'create index EntryByType on Entry (vehicleId, type, dateTime)',
   `create table Receipt (
     id text primary key,
     entryId text not null references Entry on delete cascade,
@@ -138,8 +140,9 @@ export const initial: string[] = [
   `create table Tombstone (
     id text primary key,
     tableName text not null,
-    deletedAt integer not null
-  ) strict, without rowid`,
+    deletedAt integer not null,
+    mergedInto text
+  ) strict`,
   'create table DeviceState (key text primary key, value text not null) strict',
   `create table CatalogModel (
     makeId integer not null,

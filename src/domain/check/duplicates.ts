@@ -8,6 +8,8 @@ const LOOK_BACK = 12;
 const LONGEST_APART = 1.5 * DAY;
 /** Metres: the second person may read the odometer only at home. */
 const SAME_PLACE = 10_000;
+/** 2 kWh. */
+const BRIEF_CHARGE = 2000;
 
 /** The later of two entries that seem to record the same thing, as typed on two phones. */
 export function findDuplicates(log: readonly Placed[]): Finding[] {
@@ -49,8 +51,9 @@ function areTwins(first: Placed, second: Placed): boolean {
 
 function areSameFill(a: LogEntry, b: LogEntry, time: number, distance: number | null): boolean {
   if (distance === null) {
-    // A commuter charges the same amount at work and at home.
-    if (a.type === 'charge') return time < DAY / 8 && areClose(a.quantity, b.quantity, 0.01);
+    // A commuter charges the same amount at work and at home, and a wallbox logs brief retries.
+const longest = (a.quantity ?? 0) < BRIEF_CHARGE ? 0 : DAY / 8;
+if (a.type === 'charge') return time <= longest && areClose(a.quantity, b.quantity, 0.01);
     return time < DAY && amountsAgree(a, b, 0.02);
   }
   // No vehicle uses a litre or kWh per km, so the second cannot have been needed yet.

@@ -19,6 +19,8 @@ export interface Span {
   /** Cents paid for `added`, or null if a fill has no price. */
   cost: number | null;
   leftOut: LeftOutReason | null;
+  /** The fill that it was left out for. */
+  culprit?: Placed;
 }
 
 /** The spans of one energy's fills, oldest first, including those left out. */
@@ -111,6 +113,7 @@ function takeIn(span: Span, fill: Placed, battery: number | null): void {
   if (entry.missedPrevious) span.leftOut = 'missedFill';
   else if (entry.quantity === null) span.leftOut = 'unknownQuantity';
   else if (isSetAside(fill)) span.leftOut ??= 'setAside';
+  if (span.leftOut) span.culprit ??= fill;
 }
 
 /** A further fill at the closing reading belongs to the span just closed, if it is comparable. */
@@ -140,9 +143,9 @@ function leaveOutMonthlyTotals(spans: Span[], fills: readonly Placed[]): void {
 
 /** Either the reading or the date of such a fill is wrong, so neither place can be relied on. */
 function leaveOutSetAside(spans: Span[], setAside: Placed[]): void {
-  for (const { reading } of setAside) {
-    const span = spanHolding(spans, reading ?? 0);
-    if (span) span.leftOut ??= 'setAside';
+  for (const fill of setAside) {
+    const span = spanHolding(spans, fill.reading ?? 0);
+    if (span && !span.leftOut) Object.assign(span, { leftOut: 'setAside', culprit: fill });
   }
   if (spans.some((span) => span.leftOut === null)) return;
   for (const span of spans) if (span.leftOut === 'setAside') span.leftOut = null;

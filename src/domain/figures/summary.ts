@@ -1,60 +1,118 @@
 import { type EmissionFactors, emissionOf } from '../emissions';
 import { type Energy, isFill } from '../entry';
 import { SCALE } from '../exact';
-import { ALL_TIME } from '../time';
+import { ALL_TIME, type TimeRange } from '../time';
 import type { Analysis } from './analysis';
-import { type Consumption, consumptionOf } from './consumption';
-import { isTrusted } from './readings';
+import { type Consumption, consumptionOf, spansIn } from './consumption';
+import { type Estimate, estimateOf } from './estimate';
+import type { Placed } from './order';
+import { within, withOpener } from './range';
+import { isTrusted, type Trusted } from './readings';
+
+export interface EnergySummary {
+  energy: Energy;
+  consumption: Consumption | null;
+  /** Only where there is no consumption. */
+  estimate: Estimate | null;
+  /** What the closed spans cost per km, in whole currency units. */
+  costPerKm: number | null;
+  /** Cents. */
+  cost: number;
+  quantity: number;
+  co2: number;
+}
 
 export interface Summary {
+  entries: Placed[];
   /** Cents. */
   totalCost: number;
-  unpriced: number;
-  /** Metres between the lowest and the highest trusted reading. */
+  unpriced: Placed[];
+  /** The readings that the distance lies between. */
+  ends: [Trusted, Trusted] | null;
+  /** Metres. */
   distance: number | null;
   /** Whole currency units. */
   costPerKm: number | null;
   /** Between the first and last reading, without the opening fill. Only where it differs by over 10%. */
   costPerKmBetweenReadings: number | null;
-  energies: { energy: Energy; consumption: Consumption | null }[];
+  energies: EnergySummary[];
   /** Grams. Null if no fill has a factor. */
   co2: number | null;
-  missingFactor: number;
+  missingFactor: Placed[];
 }
 
-export function summarise({ log, energies }: Analysis, factors: EmissionFactors): Summary {
-  const readings = log.filter(isTrusted);
-  const [first, last] = [readings[0], readings.at(-1)];
-  const distance = (first && last && last.reading - first.reading) || null;
-  const perKm = (cents: number): number | null =>
-    distance && cents / SCALE.money / (distance / SCALE.distance);
-  const costOf = (part: typeof log): number =>
-    part.reduce((sum, { entry }) => sum + (entry.totalCost ?? 0), 0);
+export function perKm(cents: number, metres: number | null): number | null {
+  return metres ? cents / SCALE.money / (metres / SCALE.distance) : null;
+}
 
-  const totalCost = costOf(log);
-  const between =
-    first && last
-      ? costOf(
-          log.slice(log.indexOf(first) + Number(isFill(first.entry.type)), log.indexOf(last) + 1),
-        )
-      : totalCost;
-  const emissions = energies.flatMap(({ fills }) =>
-    fills.map(({ entry }) => emissionOf(entry, factors)),
-  );
-  const known = emissions.filter((grams) => grams !== null);
-  return {
-    totalCost,
-    unpriced: log.filter(({ entry }) => entry.totalCost === null && entry.type !== 'reading')
-      .length,
-    distance,
-    costPerKm: perKm(totalCost),
-    costPerKmBetweenReadings:
-      Math.abs(totalCost - between) > Math.abs(between) / 10 ? perKm(between) : null,
-    energies: energies.map((part) => ({
+export function costOf(part: readonly Placed[]): number {
+  return part.reduce((sum, { entry }) => sum + (entry.totalCost ?? 0), 0);
+}
+
+export function quantityOf(part: readonly Placed[]): number {
+  return part.reduce((sum, { entry }) => sum + (entry.quantity ?? 0), 0);
+}
+
+export function summarise(
+  analysis: Analysis,
+  factors: EmissionFactors,
+  range: TimeRange = ALL_TIME,
+): Summary {
+  const entries = within(analysis.log, range);
+  const readings = withOpener(analysis.log.filter(isTrusted), range);
+  const [first, last] = [readings[0], readings.at(-1)];
+  const ends: Summary['ends'] =
+    first && last && last.reading > first.reading ? [first, last] : null;
+  const distance = ends && ends[1].reading - ends[0].reading;
+  const totalCost = costOf(entries);
+  const between = ends
+    ? costOf(
+        entries.slice(
+          Math.max(0, entries.indexOf(ends[0]) + Number(isFill(ends[0].entry.type))),
+          entries.indexOf(ends[1]) + 1,
+        ),
+      )
+    : totalCost;
+
+  const missingFactor: Placed[] = [];
+  let hasFactor = false;
+  const energies = analysis.energies.map((part): EnergySummary => {
+    const fills = within(part.fills, range);
+    let co2 = 0;
+    for (const fill of fills) {
+      const grams = emissionOf(fill.entry, factors);
+      if (grams === null) missingFactor.push(fill);
+      else hasFactor = true;
+      co2 += grams ?? 0;
+    }
+    const consumption = consumptionOf(part, range);
+    const priced = spansIn(part.spans, range).filter(
+      ({ leftOut, cost }) => leftOut === null && cost !== null,
+    );
+    const sum = (field: 'cost' | 'distance'): number =>
+      priced.reduce((all, span) => all + (span[field] ?? 0), 0);
+    return {
       energy: part.energy,
-      consumption: consumptionOf(part, ALL_TIME),
-    })),
-    co2: known.length > 0 ? known.reduce((sum, grams) => sum + grams, 0) : null,
-    missingFactor: emissions.length - known.length,
+      consumption,
+      estimate: consumption ? null : estimateOf(analysis, part, range),
+      costPerKm: perKm(sum('cost'), sum('distance')),
+      cost: costOf(fills),
+      quantity: quantityOf(fills),
+      co2,
+    };
+  });
+
+  return {
+    entries,
+    totalCost,
+    unpriced: entries.filter(({ entry }) => entry.totalCost === null && entry.type !== 'reading'),
+    ends,
+    distance,
+    costPerKm: perKm(totalCost, distance),
+    costPerKmBetweenReadings:
+      Math.abs(totalCost - between) > Math.abs(between) / 10 ? perKm(between, distance) : null,
+    energies,
+    co2: hasFactor ? energies.reduce((sum, { co2 }) => sum + co2, 0) : null,
+    missingFactor,
   };
 }

@@ -28,6 +28,10 @@ export class FieldReader<Name extends string> {
     for (const name of names) if (this.isEmpty(name)) this.reject(name, { code: 'required' });
   }
 
+  hasProblem(name: Name): boolean {
+    return name in this.problems;
+  }
+
   isEmpty(name: Name): boolean {
     return this.texts[name].trim() === '';
   }

@@ -4,13 +4,16 @@ import { warningsFor } from '../entryWarnings';
 import { regionalSettings } from '../settings';
 import { DAY } from '../time';
 import { DISTANCE_UNITS, economyIn, VOLUME_UNITS } from '../units';
-import { type EntryContext, type EntryForm, entryToForm, parseEntryForm } from './entryForm';
+import type { EntryContext, EntryForm } from './entryFields';
+import { entryToForm, parseEntryForm } from './entryForm';
 import { fieldText } from './fieldText';
 
 const units = regionalSettings('DE', 'EUR');
 const usual: EntryContext = {
   base: anEntry(),
-  usualFuel: 'petrol',
+  vehicle: { fuelType: 'petrol', batteryKWh: 60_000 },
+  receipts: [],
+  lastReading: 10_000_000,
   units,
   currency: 'EUR',
   tariffs: [aTariff()],
@@ -21,7 +24,7 @@ function save(typed: Partial<EntryForm>, changes: Partial<EntryContext> = {}) {
   const context = { ...usual, ...changes };
   const parsed = parseEntryForm({ ...entryToForm(context), ...typed }, context);
   if (parsed.problems) throw new Error(JSON.stringify(parsed.problems));
-  return parsed.value;
+  return parsed.value.entry;
 }
 
 test.each<[Partial<EntryForm>, object]>([

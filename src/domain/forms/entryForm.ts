@@ -1,153 +1,205 @@
-import { type Amounts, storeAmounts } from '../amounts';
-import {
-  buildEntry,
-  type Entry,
-  type EntryType,
-  type FuelType,
-  isExpense,
-  isFill,
-  unitOf,
-} from '../entry';
-import { fraction, SCALE } from '../exact';
+import type { Attachment } from '../attachment';
+import { buildEntry, type Entry, type EntryType, isExpense, isFill } from '../entry';
+import { SCALE } from '../exact';
 import { LIMITS } from '../limits';
-import { priceOn, type Tariff } from '../tariff';
-import { clockOf, dayOf, localTimeOf, momentOfLocalTime } from '../time';
-import { shownUnit, type StoredUnit, type Units } from '../units';
+import type { Tariff } from '../tariff';
+import {
+  clockOf,
+  DAY,
+  dayOf,
+  dayOfMonth,
+  localTimeOf,
+  momentOfLocalTime,
+  parseLocalTime,
+} from '../time';
+import { shownUnit } from '../units';
+import { amountsOf, homeAmountsOf } from './entryAmounts';
+import { type EntryContext, type EntryForm, type EntryTextName, tariffOf } from './entryFields';
 import { FieldReader } from './FieldReader';
-import type { FieldText } from './fieldText';
 import type { Parsed } from './problem';
 
-type TextName =
-  'day' | 'clock' | 'odometer' | 'oldOdometer' | keyof Amounts<string> | 'place' | 'note';
-
-/** Holds only what was typed. An amount that follows from the other two stays empty. */
-export interface EntryForm extends Record<TextName, string> {
-  type: EntryType;
-  fuelType: FuelType;
-  tariffId: string | null;
-  fullFill: boolean;
-  missedPrevious: boolean;
-}
-
-export interface EntryContext {
-  /** The stored entry, or a blank one. */
-  base: Entry;
-  usualFuel: FuelType;
-  units: Units;
-  currency: string;
-  tariffs: readonly Tariff[];
-  write: FieldText;
-}
-
-export function storedUnitOf({ type, fuelType }: Pick<EntryForm, 'type' | 'fuelType'>): StoredUnit {
-  return unitOf(type === 'charge' ? 'electricity' : fuelType);
-}
+const AMOUNT_FIELDS = [
+  'type',
+  'fuelType',
+  'tariffId',
+  'quantity',
+  'unitPrice',
+  'totalCost',
+  'fee',
+  'socStart',
+  'socEnd',
+  'solarShare',
+  'monthlyTotal',
+  'foreignCurrency',
+  'rate',
+] as const;
 
 export function entryToForm(context: EntryContext): EntryForm {
   const { base, write, units } = context;
   const unit = shownUnit(base.unit ?? 'l', units);
+  const asTyped = (amount: number | null): number | null =>
+    amount && Math.round((amount * SCALE.rate) / (base.exchangeRate ?? SCALE.rate));
+  const totalCost = base.foreignTotal ?? base.totalCost;
   const form: EntryForm = {
     type: base.type,
-    fuelType: base.fuelType ?? context.usualFuel,
+    fuelType: base.fuelType ?? context.vehicle.fuelType ?? 'petrol',
     tariffId: base.tariffId,
     fullFill: base.fullFill,
     missedPrevious: base.missedPrevious,
+    monthlyTotal: base.monthlyTotal,
+    tireSet: base.tireSet,
+    foreignCurrency: base.foreignCurrency,
+    receipts: context.receipts,
     day: dayOf(localTimeOf(base)),
     clock: clockOf(localTimeOf(base)),
     odometer: write.distance(base.odometerKm, units.distanceUnit),
+    trip: '',
     oldOdometer: write.distance(base.replacedOdometerKm, units.distanceUnit),
-    quantity: write.quantity(base.quantity, unit),
-    unitPrice: write.unitPrice(base.unitPrice, unit),
-    totalCost: write.money(base.totalCost),
+    quantity: base.quantityEstimated ? '' : write.quantity(base.quantity, unit),
+    unitPrice: write.unitPrice(asTyped(base.unitPrice), unit),
+    totalCost: write.money(totalCost),
+    fee: write.money(asTyped(base.fee)),
+    socStart: write.number(base.socStart),
+    socEnd: write.number(base.socEnd),
+    solarShare: write.number(base.solarShare),
+    rate: write.rate(base.exchangeRate),
+    coversMonths: write.number(base.coversMonths),
     place: base.place ?? '',
     note: base.note ?? '',
   };
-  if (!isFill(base.type) || base.totalCost === null) return form;
-  // The amount that follows from the others is left empty, so that it follows an edit too.
-  const withoutTotal = { ...form, totalCost: '' };
-  const totalFollows = amountsOf(withoutTotal, context).totalCost === base.totalCost;
-  return totalFollows ? withoutTotal : { ...form, unitPrice: base.quantity ? '' : form.unitPrice };
+  if (!isFill(base.type) || totalCost === null) return form;
+  // The amounts that follow from the others are left empty, so that they follow an edit too.
+  const shorter = [
+    { ...form, totalCost: '', unitPrice: '' },
+    { ...form, totalCost: '' },
+  ];
+  return (
+    shorter.find((candidate) => amountsOf(candidate, context).totalCost === totalCost) ?? {
+      ...form,
+      unitPrice: base.quantity ? '' : form.unitPrice,
+    }
+  );
 }
 
-export function amountsOf(
+/** The typed reading, else the last one plus the typed trip. */
+export function odometerOf(
   form: EntryForm,
   context: EntryContext,
-  read = new FieldReader<TextName>(form),
-): Amounts<number> {
-  if (!isFill(form.type)) {
-    const totalCost = isExpense(form.type)
-      ? read.cents('totalCost', { allowsNegative: true })
-      : null;
-    return { quantity: null, unitPrice: null, totalCost };
-  }
-  const unit = shownUnit(storedUnitOf(form), context.units);
-  const quantity = read.quantity('quantity', unit);
-  const totalCost = read.money('totalCost', { allowsNegative: true });
-  const tariff = form.type === 'charge' && context.tariffs.find(({ id }) => id === form.tariffId);
-  const tariffPrice =
-    tariff && !(quantity && totalCost)
-      ? fraction(priceOn(tariff, form.day), SCALE.unitPrice)
-      : null;
-  const unitPrice = read.unitPrice('unitPrice', unit, context.currency) ?? tariffPrice;
-  return storeAmounts({ quantity, unitPrice, totalCost }, unit);
+  read = new FieldReader<EntryTextName>(form),
+): number | null {
+  const { lastReading, units } = context;
+  const trip = read.isEmpty('odometer') ? read.metres('trip', units.distanceUnit) : null;
+  if (trip === null) return read.metres('odometer', units.distanceUnit);
+  return lastReading === null
+    ? read.reject('trip', { code: 'needsLastReading' })
+    : lastReading + trip;
 }
 
-export function parseEntryForm(form: EntryForm, context: EntryContext): Parsed<Entry> {
+export function parseEntryForm(
+  form: EntryForm,
+  context: EntryContext,
+): Parsed<{ entry: Entry; receipts: Attachment[] }> {
   const { base } = context;
-  const read = new FieldReader<TextName>(form);
+  const read = new FieldReader<EntryTextName>(form);
   // What was not touched keeps its stored value, which may be finer than the field shows.
   const opened = entryToForm(context);
   const isUntouched = (...names: (keyof EntryForm)[]): boolean =>
     names.every((name) => form[name] === opened[name]);
 
   const localTime = read.localTime('day', 'clock');
-  const odometerKm = isUntouched('odometer')
+  const odometerKm = isUntouched('odometer', 'trip')
     ? base.odometerKm
-    : read.metres('odometer', context.units.distanceUnit);
+    : odometerOf(form, context, read);
   const replacedOdometerKm =
     form.type === 'reading' ? read.metres('oldOdometer', context.units.distanceUnit) : null;
+  const tariff = tariffOf(form, context);
+  const followsTariff =
+    tariff !== undefined && base.totalCost !== null && !form.unitPrice && !form.totalCost;
   const isStored = base.totalCost !== null || base.quantity !== null;
   const keepsAmounts =
-    isStored && isUntouched('type', 'fuelType', 'tariffId', 'quantity', 'unitPrice', 'totalCost');
-  const { quantity, unitPrice, totalCost } = keepsAmounts ? base : amountsOf(form, context, read);
-  if (form.type === 'reading') read.require('odometer');
-  else if (totalCost === null && !keepsAmounts) {
+    isStored && isUntouched(...AMOUNT_FIELDS) && (isUntouched('day') || !followsTariff);
+  const amounts = keepsAmounts ? base : homeAmountsOf(form, context, read);
+  const wasUnpriced = isStored && base.totalCost === null && amounts.quantity !== null;
+  if ((form.type === 'reading' || form.monthlyTotal) && odometerKm === null)
+    read.require('odometer');
+  if (
+    form.type !== 'reading' &&
+    amounts.totalCost === null &&
+    !keepsAmounts &&
+    !wasUnpriced &&
+    !read.hasProblem('rate')
+  ) {
     read.reject('totalCost', { code: isFill(form.type) ? 'needsTwoAmounts' : 'required' });
-  } else if (Math.abs(totalCost ?? 0) > LIMITS.money) {
+  } else if (Math.abs(amounts.totalCost ?? 0) > LIMITS.money) {
     read.reject('totalCost', { code: 'tooLarge', limit: LIMITS.money / SCALE.money });
   }
-  const [place, note] = [read.text('place'), read.text('note', LIMITS.noteLength)];
-  const tariff = context.tariffs.find(({ id }) => id === form.tariffId);
-
-  return read.finish(() =>
-    buildEntry({
-      ...base,
-      ...form,
-      ...(localTime !== null && !isUntouched('day', 'clock') && momentOfLocalTime(localTime)),
-      ...(!isUntouched('tariffId', 'type') && { co2Kg: null, chargeKind: null }),
-      ...(tariff && { chargeKind: tariff.kind }),
-      odometerKm,
-      replacedOdometerKm,
-      quantity,
-      unitPrice,
-      totalCost,
-      place,
-      note,
-    }),
-  );
+  const entry = buildEntry({
+    ...base,
+    ...amounts,
+    ...(localTime !== null && !isUntouched('day', 'clock') && momentOfLocalTime(localTime)),
+    ...(!isUntouched('tariffId', 'type') && { co2Kg: null, chargeKind: null }),
+    ...(form.monthlyTotal && { chargeKind: 'home' }),
+    ...(tariff && { chargeKind: tariff.kind }),
+    type: form.type,
+    fuelType: form.fuelType,
+    tariffId: form.tariffId,
+    fullFill: form.fullFill && !form.monthlyTotal,
+    missedPrevious: form.missedPrevious,
+    monthlyTotal: form.monthlyTotal,
+    tireSet: form.tireSet,
+    odometerKm,
+    replacedOdometerKm,
+    coversMonths: isExpense(form.type) ? read.whole('coversMonths', LIMITS.months) || null : null,
+    place: read.text('place'),
+    note: read.text('note', LIMITS.noteLength),
+  });
+  return read.finish(() => ({ entry, receipts: form.receipts }));
 }
 
 /** Keeps the common fields and the cost, and drops what belongs to the old type. */
 export function changeType(form: EntryForm, type: EntryType, context: EntryContext): EntryForm {
-  const totalCost = form.totalCost || context.write.money(amountsOf(form, context).totalCost);
   return {
     ...form,
     type,
-    totalCost,
+    totalCost: form.totalCost || context.write.money(amountsOf(form, context).totalCost),
     quantity: '',
     unitPrice: '',
+    fee: '',
+    socStart: '',
+    socEnd: '',
+    solarShare: '',
     tariffId: null,
+    tireSet: null,
     fullFill: isFill(type),
     missedPrevious: false,
+    monthlyTotal: false,
+  };
+}
+
+export function changeTariff(
+  tariff: Tariff | undefined,
+  { write }: EntryContext,
+): Partial<EntryForm> {
+  if (!tariff) return { tariffId: null, fee: '' };
+  return {
+    tariffId: tariff.id,
+    unitPrice: '',
+    fee: write.money(tariff.fee),
+    fullFill: tariff.kind !== 'public',
+    ...(tariff.kind !== 'home' && { solarShare: '' }),
+    ...(tariff.kind === 'public' && { monthlyTotal: false }),
+  };
+}
+
+const FIRST_WEEK = 7;
+
+/** A total typed in a month's first week is the last month's. */
+export function asMonthlyTotal({ day }: EntryForm): Partial<EntryForm> {
+  const time = parseLocalTime(day);
+  const isEarly = time !== null && dayOfMonth(time) <= FIRST_WEEK;
+  return {
+    monthlyTotal: true,
+    fee: '',
+    ...(isEarly && { day: dayOf(time - dayOfMonth(time) * DAY), clock: '23:59' }),
   };
 }

@@ -2,7 +2,7 @@
 export type Problem =
   | { code: 'required' | 'notNumber' | 'notDate' | 'negative' | 'notPositive' | 'notPercent' }
   | { code: 'notWhole' | 'notFuture' | 'beforeStart' | 'needsTwoAmounts' | 'belowStartPercent' }
-  | { code: 'samePriceDate' | 'needsSolarTariff' | 'needsDateOrDistance' | 'notCurrency' }
+  | { code: 'samePriceDate' | 'needsSolarTariff' | 'needsDateOrDistance' | 'needsLastReading' }
   | { code: 'tooLong' | 'tooLarge'; limit: number }
   | { code: 'yearOutOfRange'; first: number; last: number };
 

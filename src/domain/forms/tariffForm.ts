@@ -17,8 +17,10 @@ export const SUGGESTED_GRID_FACTORS = [
   ['EU', 213],
 ] as const;
 
-export interface TariffForm extends Record<'name' | 'price' | 'factor', string> {
+export interface TariffForm extends Record<'name' | 'price' | 'fee' | 'factor', string> {
   kind: TariffKind;
+  /** Their problems are named `from 0`, `price 0` and so on. */
+  changes: { from: string; price: string }[];
 }
 
 function readFactor<Name extends string>(read: FieldReader<Name>, name: Name): number | null {
@@ -28,18 +30,33 @@ function readFactor<Name extends string>(read: FieldReader<Name>, name: Name): n
 
 /** `base.name` stands in for an empty name. */
 export function parseTariffForm(form: TariffForm, base: Tariff, currency: string): Parsed<Tariff> {
-  const read = new FieldReader<'name' | 'price' | 'factor'>(form);
-  read.require('price');
-  const price = read.unitPrice('price', 'kWh', currency);
-  const name = read.text('name') ?? base.name;
-  const gCO2PerKWh = readFactor(read, 'factor');
-  return read.finish(() => ({
+  const { changes, ...texts } = form;
+  const ofChanges = changes.flatMap(({ from, price }, index): [string, string][] => [
+    [`from ${index}`, from],
+    [`price ${index}`, price],
+  ]);
+  const read = new FieldReader<string>({ ...texts, ...Object.fromEntries(ofChanges) });
+  const readPrice = (name: string): number => {
+    read.require(name);
+    const price = read.unitPrice(name, 'kWh', currency);
+    return price ? storeUnitPrice(price, 'kWh') : 0;
+  };
+  const priceChanges = changes.map(({ from }, index) => {
+    read.require(`from ${index}`);
+    if (changes.slice(0, index).some((earlier) => earlier.from === from))
+      read.reject(`from ${index}`, { code: 'samePriceDate' });
+    return { from: read.day(`from ${index}`) ?? '', pricePerKWh: readPrice(`price ${index}`) };
+  });
+  const tariff: Tariff = {
     ...base,
     kind: form.kind,
-    name,
-    gCO2PerKWh,
-    pricePerKWh: price ? storeUnitPrice(price, 'kWh') : 0,
-  }));
+    name: read.text('name') ?? base.name,
+    pricePerKWh: readPrice('price'),
+    priceChanges: priceChanges.sort((a, b) => (a.from < b.from ? -1 : 1)),
+    fee: read.cents('fee') || null,
+    gCO2PerKWh: readFactor(read, 'factor'),
+  };
+  return read.finish(() => tariff);
 }
 
 export function parseFuelFactors(

@@ -1,3 +1,4 @@
+import type { Attachment } from '../attachment';
 import type { DrivingFuel } from '../entry';
 import { approximate } from '../exact';
 import { LIMITS } from '../limits';
@@ -32,13 +33,20 @@ export interface VehicleForm extends Record<TextName, string> {
   distanceUnit: DistanceUnit | null;
   catalogMakeId: number | null;
   catalogModelId: number | null;
+  photos: Attachment[];
 }
 
 const MOST_BAR = 15;
 
-export function vehicleToForm(vehicle: Vehicle, write: FieldText, volume: VolumeUnit): VehicleForm {
+export function vehicleToForm(
+  vehicle: Vehicle,
+  photos: Attachment[],
+  write: FieldText,
+  volume: VolumeUnit,
+): VehicleForm {
   const { tires } = vehicle;
   return {
+    photos,
     name: vehicle.name,
     powertrain: vehicle.powertrain,
     fuelType: vehicle.fuelType,

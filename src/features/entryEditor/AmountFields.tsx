@@ -1,13 +1,11 @@
 import { type ReactNode, type Ref, useRef } from 'react';
 import { isFill } from '@/domain/entry';
-import {
-  amountsOf,
-  type EntryContext,
-  type EntryForm,
-  storedUnitOf,
-} from '@/domain/forms/entryForm';
+import { amountsOf, homeAmountsOf } from '@/domain/forms/entryAmounts';
+import { type EntryContext, type EntryForm, storedUnitOf } from '@/domain/forms/entryFields';
+import { changeTariff } from '@/domain/forms/entryForm';
 import { shownUnit } from '@/domain/units';
 import { useFormat, useTexts } from '@/i18n/context';
+import { Format } from '@/i18n/format';
 import { entryTexts } from '@/i18n/texts/entries';
 import { termTexts } from '@/i18n/texts/terms';
 import type { Form } from '@/state/form';
@@ -26,19 +24,29 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
   const { values, bind } = form;
   const texts = useTexts(entryTexts);
   const terms = useTexts(termTexts);
-  const format = useFormat();
+  const home = useFormat();
+  const format = values.foreignCurrency
+    ? new Format({ ...home.locale, currency: values.foreignCurrency })
+    : home;
   const priceField = useRef<FieldHandle>(null);
   const totalField = useRef<FieldHandle>(null);
-  const { quantity, unitPrice, totalCost } = amountsOf(values, context);
+  const { quantity, unitPrice, totalCost, fee, quantityEstimated } = amountsOf(values, context);
+  const unit = storedUnitOf(values);
   const currency = format.currencySymbol();
-  const totalHint =
-    totalCost === null
-      ? null
-      : values.totalCost
-        ? `= ${format.money(totalCost)}`
-        : texts.calculated;
 
-  if (!isFill(values.type)) {
+  const converted = values.foreignCurrency ? homeAmountsOf(values, context).totalCost : null;
+  const working =
+    quantity !== null &&
+    unitPrice !== null &&
+    `${format.quantity(quantity, unit, 3)} × ${format.unitPrice(unitPrice, unit)}${fee ? ` + ${format.money(fee)}` : ''}`;
+  const totalHint = [
+    totalCost !== null && (values.totalCost ? `= ${format.money(totalCost)}` : working),
+    converted !== null && `= ${home.money(converted)}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+  if (!isFill(values.type))
     return (
       <Field
         ref={firstField}
@@ -48,13 +56,12 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
         {...bind('totalCost')}
       />
     );
-  }
-  const unit = storedUnitOf(values);
   const typedIn = shownUnit(unit, context.units);
   const { tariffs } = context;
+  const isCharge = values.type === 'charge';
   return (
     <>
-      {values.type === 'charge' && tariffs.length > 0 && (
+      {isCharge && tariffs.length > 0 && (
         <Group>
           <Select
             label={texts.tariff}
@@ -62,15 +69,14 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
               ...tariffs.map(({ id, name }) => ({ value: id, label: name })),
               { value: null, label: texts.ownPrice },
             ]}
-            value={values.tariffId}
+            value={tariffs.some(({ id }) => id === values.tariffId) ? values.tariffId : null}
             onChange={(tariffId) =>
-              form.change({
-                tariffId,
-                ...(tariffId && {
-                  unitPrice: '',
-                  fullFill: tariffs.find(({ id }) => id === tariffId)?.kind !== 'public',
-                }),
-              })
+              form.change(
+                changeTariff(
+                  tariffs.find(({ id }) => id === tariffId),
+                  context,
+                ),
+              )
             }
           />
         </Group>
@@ -81,6 +87,7 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
           label={texts.quantity}
           unit={format.quantitySymbol(unit)}
           suggested={format.field.quantity(quantity, typedIn)}
+          hint={quantityEstimated ? texts.estimatedHint : null}
           onNext={() => priceField.current?.focus()}
           {...bind('quantity')}
         />
@@ -104,6 +111,12 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
         hint={totalHint}
         {...bind('totalCost')}
       />
+      {isCharge && !values.monthlyTotal && (
+        <Columns>
+          <Field label={texts.socStart} unit="%" {...bind('socStart')} />
+          <Field label={texts.socEnd} unit="%" {...bind('socEnd')} />
+        </Columns>
+      )}
     </>
   );
 }

@@ -1,86 +1,116 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { deleteEntries, readNeighbours, restoreEntries, saveEntry } from '@/data/entries';
-import { type Entry, type EntryType, FUEL_TYPES, isFill } from '@/domain/entry';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { discardDraft } from '@/data/drafts';
+import { readNeighbours, saveEntry } from '@/data/entries';
+import { type Entry, type EntryType, isFill, TIRE_SETS } from '@/domain/entry';
 import { warningsFor } from '@/domain/entryWarnings';
-import {
-  changeType,
-  type EntryContext,
-  entryToForm,
-  parseEntryForm,
-} from '@/domain/forms/entryForm';
-import { FieldReader } from '@/domain/forms/FieldReader';
-import type { Tariff } from '@/domain/tariff';
+import type { EntryContext, EntryForm } from '@/domain/forms/entryFields';
+import { changeType, entryToForm, odometerOf, parseEntryForm } from '@/domain/forms/entryForm';
+import { momentOfLocalTime, parseLocalTime } from '@/domain/time';
 import { entryTypesOf, type Vehicle } from '@/domain/vehicle';
 import { useTexts } from '@/i18n/context';
 import { commonTexts } from '@/i18n/texts/common';
 import { entryTexts } from '@/i18n/texts/entries';
 import { termTexts } from '@/i18n/texts/terms';
-import { useTextForm } from '@/state/form';
+import { useAttachments } from '@/state/attachments';
+import { useDeleteEntries } from '@/state/entryDeletion';
+import { type Form, useTextForm } from '@/state/form';
 import { useVehicleFormat } from '@/state/session';
-import { useStore, useWrite } from '@/state/store';
+import { useRead, useStore, useWrite } from '@/state/store';
+import { Attachments } from '@/ui/attachments/Attachments';
 import { Button } from '@/ui/Button';
-import { Group } from '@/ui/Card';
+import { Group, Section } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
 import { DateField } from '@/ui/DateField';
 import { useDialogs } from '@/ui/dialogs';
 import { Field, type FieldHandle } from '@/ui/Field';
 import { FormScreen } from '@/ui/FormScreen';
-import { More } from '@/ui/More';
-import { choicesOf } from '@/ui/Segmented';
+import { choicesOf, Segmented } from '@/ui/Segmented';
 import { Select } from '@/ui/Select';
 import { Toggle } from '@/ui/Toggle';
 import { AmountFields } from './AmountFields';
+import { RareFields } from './RareFields';
+import { useDraft } from './useDraft';
 
-interface Props {
-  vehicle: Vehicle;
-  opened: { base: Entry; tariffs: readonly Tariff[]; isNew: boolean; lastReading: number | null };
+export interface Opened extends Pick<
+  EntryContext,
+  'base' | 'tariffs' | 'receipts' | 'lastReading'
+> {
+  draft: EntryForm | undefined;
+  isNew: boolean;
 }
 
-export function EntryEditor({ vehicle, opened }: Props): ReactNode {
-  // Every write reads again, but the form goes on with what it opened.
-  const [{ base, tariffs, isNew, lastReading }] = useState(opened);
+export function EntryEditor({ vehicle, opened }: { vehicle: Vehicle; opened: Opened }): ReactNode {
+  const { base, isNew } = opened;
   const texts = useTexts(entryTexts);
   const terms = useTexts(termTexts);
   const common = useTexts(commonTexts);
   const format = useVehicleFormat(vehicle);
-  const { db, now } = useStore();
+  const store = useStore();
   const write = useWrite();
-  const { confirm, notify } = useDialogs();
+  const deleteEntries = useDeleteEntries();
+  const { confirm, notify, showFailure } = useDialogs();
   const firstAmount = useRef<FieldHandle>(null);
-  const { units, currency } = format.locale;
+  const [lastReading, setLastReading] = useState(opened.lastReading);
   const context: EntryContext = {
-    base,
-    tariffs,
-    units,
-    currency,
+    ...opened,
+    ...format.locale,
+    vehicle,
+    lastReading,
     write: format.field,
-    usualFuel: vehicle.fuelType ?? 'petrol',
   };
 
-  const form = useTextForm({
-    initial: entryToForm(context),
-    parse: (values) => parseEntryForm(values, context),
-    async save(entry) {
-      const hasMoved =
-        isNew || entry.dateTime !== base.dateTime || entry.odometerKm !== base.odometerKm;
-      const message = (hasMoved ? warningsFor(entry, await readNeighbours(db, entry), now()) : [])
-        .map((warning) =>
-          warning.kind === 'future'
-            ? texts.future
-            : texts[warning.kind](format.distance(warning.reading)),
-        )
-        .join('\n');
-      const question = {
+  const acceptsWarnings = async (entry: Entry): Promise<boolean> => {
+    if (!isNew && entry.dateTime === base.dateTime && entry.odometerKm === base.odometerKm)
+      return true;
+    const message = warningsFor(entry, await readNeighbours(store.db, entry), store.now())
+      .map((warning) =>
+        warning.kind === 'future'
+          ? texts.future
+          : texts[warning.kind](format.distance(warning.reading)),
+      )
+      .join('\n');
+    return (
+      !message ||
+      confirm({
         title: texts.isThisRight,
+        message,
         action: texts.saveAnyway,
         dismiss: common.keepEditing,
-      };
-      if (message && !(await confirm({ ...question, message }))) return false;
-      await write((store) => saveEntry(store, entry));
+      })
+    );
+  };
+  const form: Form<EntryForm> = useTextForm({
+    initial: entryToForm(context),
+    resumed: opened.draft,
+    parse: (values) => parseEntryForm(values, context),
+    async save({ entry, receipts }) {
+      if (!(await acceptsWarnings(entry))) return false;
+      await draft.closeWith(() => write(() => saveEntry(store, entry, receipts)));
       return true;
     },
   });
   const { values, bind } = form;
+  const draft = useDraft(base, form);
+  const receipts = useAttachments({
+    kind: 'receipts',
+    ...bind('receipts'),
+    beforePicking: draft.keepNow,
+  });
+  const [takePendingPhoto] = useState(
+    () => () => opened.draft && receipts.onAdd('pendingCamera').catch(showFailure),
+  );
+  useEffect(() => void takePendingPhoto(), [takePendingPhoto]);
+
+  // The last reading is the one before the date in the form.
+  const time = parseLocalTime(values.day, values.clock);
+  const before = useRead(['neighbours', base.id, time], ({ db }) =>
+    readNeighbours(db, {
+      ...base,
+      dateTime: time === null ? base.dateTime : momentOfLocalTime(time + 59_999).dateTime,
+    }),
+  ).data;
+  const readingBefore = before ? (before.previous?.odometerKm ?? null) : lastReading;
+  if (readingBefore !== lastReading && !form.isFinished) setLastReading(readingBefore);
 
   const chooseType = async (type: EntryType): Promise<void> => {
     const question = {
@@ -93,23 +123,29 @@ export function EntryEditor({ vehicle, opened }: Props): ReactNode {
   };
   const remove = async (): Promise<void> => {
     if (!(await confirm({ title: texts.deleteTitle, action: common.delete, danger: true }))) return;
-    const deleted = await write((store) => deleteEntries(store, [base.id]));
+    await draft.closeWith(async () => {
+      await discardDraft(store, base.id);
+      notify(await deleteEntries([base.id]));
+    });
     form.finish();
-    const onPress = (): Promise<void> => write((store) => restoreEntries(store, deleted));
-    notify({ message: texts.deleted, action: { label: common.undo, onPress } });
   };
 
-  const typed = new FieldReader<'odometer'>(values).metres('odometer', units.distanceUnit);
+  const odometer = odometerOf(values, context);
   const odometerHint = [
-    typed !== null && /\D/.test(values.odometer) && `= ${format.distance(typed)}`,
+    odometer !== null && /\D/.test(values.odometer) && `= ${format.distance(odometer)}`,
     lastReading !== null && texts.last(format.distance(lastReading)),
   ];
 
   return (
-    <FormScreen title={isNew ? terms.entryType[values.type] : texts.edit} form={form}>
+    <FormScreen
+      title={isNew ? terms.entryType[values.type] : texts.edit}
+      form={form}
+      onDiscard={draft.discard}
+    >
       <Field
         label={terms.odometer}
         unit={format.distanceSymbol()}
+        suggested={format.field.distance(odometer, context.units.distanceUnit)}
         hint={odometerHint.filter(Boolean).join(' · ')}
         autoFocus={isNew}
         onNext={() => firstAmount.current?.focus()}
@@ -125,12 +161,23 @@ export function EntryEditor({ vehicle, opened }: Props): ReactNode {
       ) : (
         <AmountFields form={form} context={context} firstField={firstAmount} />
       )}
+      {values.type === 'tires' && (
+        <Section title={texts.tireSet}>
+          <Segmented
+            label={texts.tireSet}
+            choices={choicesOf(TIRE_SETS, terms.tireSet)}
+            {...bind('tireSet')}
+          />
+        </Section>
+      )}
       <Columns>
         <DateField label={terms.date} {...bind('day')} />
         <DateField label={terms.time} mode="time" {...bind('clock')} />
       </Columns>
       <Group>
-        {isFill(values.type) && <Toggle label={texts.full[values.type]} {...bind('fullFill')} />}
+        {isFill(values.type) && !values.monthlyTotal && (
+          <Toggle label={texts.full[values.type]} {...bind('fullFill')} />
+        )}
         {isFill(values.type) && <Toggle label={texts.missed} {...bind('missedPrevious')} />}
         <Select
           label={texts.type}
@@ -140,18 +187,8 @@ export function EntryEditor({ vehicle, opened }: Props): ReactNode {
         />
       </Group>
       <Field label={terms.note} {...bind('note')} multiline />
-      <More startsOpen={base.place !== null} mustShow={Boolean(form.errorOf('place'))}>
-        <Field label={texts.place} {...bind('place')} />
-        {values.type === 'fuel' && (
-          <Group>
-            <Select
-              label={texts.fuel}
-              choices={choicesOf(FUEL_TYPES, terms.energy)}
-              {...bind('fuelType')}
-            />
-          </Group>
-        )}
-      </More>
+      <Attachments {...receipts} />
+      <RareFields form={form} context={context} format={format} />
       {!isNew && <Button kind="danger" label={common.delete} onPress={remove} />}
     </FormScreen>
   );

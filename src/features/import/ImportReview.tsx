@@ -1,165 +1,130 @@
-import { type ReactNode, useId, useMemo, useState } from 'react';
-import { type ImportPlan, planImport, storeImport } from '@/data/import';
-import { activeVehicleId } from '@/data/vehicles';
-import { localTimeOf } from '@/domain/time';
-import { DISTANCE_UNITS, type DistanceUnit, VOLUME_UNITS, type VolumeUnit } from '@/domain/units';
-import { ROLES } from '@/formats/import/columns';
-import { type DateOrder, dateOrderOf } from '@/formats/import/dates';
-import { proposeMapping, proposeUnits } from '@/formats/import/mapping';
-import { columnOf, type Table } from '@/formats/import/table';
-import { useTexts } from '@/i18n/context';
-import { entryTexts } from '@/i18n/texts/entries';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import { type ReactNode, useId, useState } from 'react';
+import { storeImport } from '@/data/import';
+import { entryCountOf, type ImportChoices, type ImportPlan, planImport } from '@/data/importPlan';
+import { pacer } from '@/domain/pacer';
+import type { ImportFile } from '@/formats/import/readFile';
+import { useFormat, useTexts } from '@/i18n/context';
+import { Format } from '@/i18n/format';
 import { importTexts } from '@/i18n/texts/import';
 import { termTexts } from '@/i18n/texts/terms';
-import { useActiveVehicle, useSession, useVehicleFormat } from '@/state/session';
-import { useRead, useWrite } from '@/state/store';
+import { useStore, useWrite } from '@/state/store';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { Group, Section } from '@/ui/Card';
-import { EntryIcon } from '@/ui/EntryIcon';
-import { ListRow } from '@/ui/ListRow';
 import { Pending } from '@/ui/Pending';
+import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
-import { choicesOf, Segmented } from '@/ui/Segmented';
-import { Select } from '@/ui/Select';
-
-const PREVIEW_ROWS = 10;
+import { ColumnMapping } from './ColumnMapping';
+import type { Stored } from './ImportResult';
+import { OpenQuestions } from './OpenQuestions';
+import { Preview } from './Preview';
+import { ShareSummary } from './ShareSummary';
+import { SkippedRows } from './SkippedRows';
 
 export function ImportReview({
-  table,
+  name,
+  file,
   onStored,
 }: {
-  table: Table;
-  onStored: (plan: ImportPlan) => void;
+  name: string;
+  file: ImportFile;
+  onStored: (stored: Stored) => void;
 }): ReactNode {
   const texts = useTexts(importTexts);
   const terms = useTexts(termTexts);
-  const { noPrice, partial } = useTexts(entryTexts);
+  const usual = useFormat();
+  const store = useStore();
   const write = useWrite();
-  const { vehicles } = useSession();
-  const [vehicle, setVehicle] = useState(useActiveVehicle());
-  const format = useVehicleFormat(vehicle);
-  const [mapping, setMapping] = useState(() => proposeMapping(table));
-  const proposed = proposeUnits(table, mapping, format.locale.units);
-  const [distanceUnit = proposed.distanceUnit, setDistanceUnit] = useState<DistanceUnit>();
-  const [volumeUnit = proposed.volumeUnit, setVolumeUnit] = useState<VolumeUnit>();
-  const [answeredOrder, setOrder] = useState<DateOrder | null>(null);
-  const evidentOrder = useMemo(
-    () => dateOrderOf(columnOf(table, mapping.date)),
-    [table, mapping.date],
-  );
-  const dateOrder = evidentOrder ?? answeredOrder;
+  const [choices, setChoices] = useState<ImportChoices>({ defaultName: terms.vehicle });
+  const [revision, setRevision] = useState(0);
+  const [progress, setProgress] = useState<{ label: string; share: number } | null>(null);
+  const choose = (change: Partial<ImportChoices>): void => {
+    setChoices({ ...choices, ...change });
+    setRevision(revision + 1);
+  };
+  const showing = async <Result,>(
+    label: string,
+    work: (report: (share: number) => void) => Promise<Result>,
+  ): Promise<Result> =>
+    work((share) => setProgress({ label, share })).finally(() => setProgress(null));
 
-  const choices = { mapping, distanceUnit, volumeUnit, dateOrder: dateOrder ?? 'dmy' };
-  const planned = useRead(
-    ['importPlan', useId(), choices, vehicle.id],
-    ({ db }) => planImport(db, table, choices, vehicle),
-    { gcTime: 0 },
-  );
+  const planned = useQuery({
+    queryKey: ['importPlan', useId(), revision],
+    queryFn: ({ signal }) =>
+      showing(texts.reading, (report) => {
+        // A further answer makes this plan out of date, so it stops.
+        const pace = pacer((share) => {
+          if (signal.aborted) throw new Error('Superseded');
+          report(share);
+        });
+        return planImport(store, file, choices, pace);
+      }),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    staleTime: 'static',
+    gcTime: 0,
+  });
   const plan = planned.data;
-  const columns = [
-    { value: undefined, label: texts.noColumn },
-    ...table.headers.map((label, value) => ({
-      value,
-      label,
-      detail: table.rows[0]?.cells[value]?.slice(0, 60),
-    })),
-  ];
-  const start = (confirmed: ImportPlan): Promise<void> =>
-    write(async (store) => {
-      await activeVehicleId.write(store.db, vehicle.id);
-      await storeImport(store, confirmed);
-      onStored(confirmed);
-    });
+  const start = async (confirmed: ImportPlan): Promise<void> => {
+    const past = await showing(texts.storing, (report) =>
+      write(() => storeImport(store, confirmed, name, pacer(report))),
+    );
+    onStored({ past, skipped: confirmed.skipped });
+  };
 
-  return (
-    <Screen
-      title={texts.title}
-      footer={
-        plan && (
-          <Button
-            label={texts.start(terms.entries(plan.entries.length))}
-            disabled={!dateOrder || mapping.date === undefined}
-            onPress={() => start(plan)}
-          />
-        )
-      }
-    >
-      {mapping.date === undefined && <Banner tone="warning" message={texts.needsDate} />}
-      {!evidentOrder && (
-        <Section title={texts.dateOrder}>
-          <Segmented
-            label={texts.dateOrder}
-            choices={choicesOf(['dmy', 'mdy'], texts.orders)}
-            value={answeredOrder}
-            onChange={setOrder}
-          />
-        </Section>
-      )}
-      <Group>
-        <Select
-          label={terms.vehicle}
-          choices={vehicles.map(({ id, name }) => ({ value: id, label: name }))}
-          value={vehicle.id}
-          onChange={(chosen) => setVehicle(vehicles.find(({ id }) => id === chosen) ?? vehicle)}
-        />
-        <Select
-          label={texts.distance}
-          choices={choicesOf(DISTANCE_UNITS, terms.unit)}
-          value={distanceUnit}
-          onChange={setDistanceUnit}
-        />
-        <Select
-          label={texts.volume}
-          choices={choicesOf(VOLUME_UNITS, terms.unit)}
-          value={volumeUnit}
-          onChange={setVolumeUnit}
-        />
-      </Group>
-      <Section title={texts.columns}>
-        <Group>
-          {ROLES.map((role) => (
-            <Select
-              key={role}
-              label={texts.role[role]}
-              choices={columns}
-              value={mapping[role]}
-              onChange={(column) => setMapping({ ...mapping, [role]: column })}
-            />
-          ))}
-        </Group>
-      </Section>
-      {plan ? (
-        <Section title={texts.preview}>
-          {plan.skipped.length > 0 && (
-            <Banner tone="warning" message={texts.willSkip(format.number(plan.skipped.length))} />
-          )}
-          <Group>
-            {plan.entries
-              .slice(0, PREVIEW_ROWS)
-              .map(({ type, odometerKm, quantity, unit, totalCost, note, ...entry }, index) => (
-                <ListRow
-                  key={index}
-                  testID="preview-row"
-                  leading={<EntryIcon type={type} />}
-                  title={format.date(localTimeOf(entry))}
-                  detail={[
-                    terms.entryType[type],
-                    odometerKm && format.distance(odometerKm),
-                    unit && quantity && format.quantity(quantity, unit),
-                    type === 'fuel' && !entry.fullFill && partial,
-                    note,
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
-                  value={totalCost === null ? noPrice : format.money(totalCost)}
-                />
-              ))}
-          </Group>
-        </Section>
-      ) : (
+  const bar = progress && <Progress {...progress} />;
+  if (!plan)
+    return (
+      <Screen title={texts.title} footer={bar}>
         <Pending read={planned} />
+      </Screen>
+    );
+  const format = new Format({ ...usual.locale, currency: plan.currency });
+  const footer = (
+    <>
+      {bar}
+      {plan.lacks && <Banner tone="warning" message={texts.lacks[plan.lacks]} />}
+      <Button
+        label={texts.start(terms.entries(entryCountOf(plan)))}
+        disabled={plan.lacks !== null || planned.isPlaceholderData}
+        onPress={() => start(plan)}
+      />
+    </>
+  );
+  return (
+    <Screen title={texts.title} footer={footer}>
+      <Banner
+        glyph={FileCheck}
+        message={`${file.source.name ? texts.recognised(file.source.name) : texts.ownSheet} · ${name}`}
+      />
+      {file.parts.some(({ isInferred }) => isInferred) && (
+        <Banner tone="warning" message={texts.inferred} />
       )}
+      {file.unusedSheets.length > 0 && (
+        <Banner tone="warning" message={texts.unusedSheets(file.unusedSheets.join(', '))} />
+      )}
+      {plan.currency !== usual.locale.currency && (
+        <Banner message={texts.newCurrency(plan.currency)} />
+      )}
+      <OpenQuestions plan={plan} choices={choices} onChoose={choose} />
+      {plan.shares.map((share) => (
+        <ShareSummary
+          key={share.nameInFile}
+          share={share}
+          format={format}
+          onTarget={(target) =>
+            choose({ targets: { ...choices.targets, [share.nameInFile]: target } })
+          }
+        />
+      ))}
+      <ColumnMapping
+        file={file}
+        mappings={choices.mappings ?? {}}
+        onChange={(mappings) => choose({ mappings })}
+      />
+      <Preview shares={plan.shares} format={format} />
+      <SkippedRows skipped={plan.skipped} />
     </Screen>
   );
 }

@@ -1,73 +1,86 @@
-import { FlashList } from '@shopify/flash-list';
-import Check from 'lucide-react-native/icons/check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { type ReactNode, useState } from 'react';
-import type { ImportPlan } from '@/data/import';
+import { listImports } from '@/data/import';
+import { pacer } from '@/domain/pacer';
+import { localTimeAt } from '@/domain/time';
+import { type ImportFile, readImportFile } from '@/formats/import/readFile';
 import { checkSize, Refusal } from '@/formats/import/refusal';
-import { readTable, type Table } from '@/formats/import/table';
 import { useFormat, useTexts } from '@/i18n/context';
 import { importTexts } from '@/i18n/texts/import';
+import { termTexts } from '@/i18n/texts/terms';
 import { pickDocument } from '@/platform/documents';
-import type { RouteProps } from '@/state/routes';
+import { release } from '@/platform/localFiles';
+import type { SlotProps } from '@/state/feature';
+import { useRead } from '@/state/store';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
+import { Group, Section } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
+import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
+import { ImportResult, type Stored } from './ImportResult';
 import { ImportReview } from './ImportReview';
+import { useUndoImport } from './useUndoImport';
 
-export function ImportScreen({ navigation }: RouteProps<'Import'>): ReactNode {
+export function ImportScreen({ notices }: SlotProps): ReactNode {
   const texts = useTexts(importTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
-  const [table, setTable] = useState<Table | null>(null);
+  const undo = useUndoImport();
+  const earlier = useRead(['imports'], ({ db }) => listImports(db)).data ?? [];
+  const [picked, setPicked] = useState<{ name: string; file: ImportFile } | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
-  const [stored, setStored] = useState<ImportPlan | null>(null);
+  const [stored, setStored] = useState<Stored | null>(null);
 
   const pick = async (): Promise<void> => {
-    const file = await pickDocument();
-    if (!file) return;
+    const document = await pickDocument();
+    if (!document) return;
     try {
-      checkSize(file.size);
-      setTable(readTable(await file.bytes()));
+      setRefusal(null);
+      checkSize(document.size);
+      setPicked({
+        name: document.name,
+        file: await readImportFile(await document.read(0, document.size), pacer(setProgress)),
+      });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       setRefusal(error);
+    } finally {
+      setProgress(null);
+      release(document.uri);
     }
   };
+  const finish = (result: Stored): void => {
+    setPicked(null);
+    setStored(result);
+  };
 
-  if (stored) {
-    const counts = texts.counts(
-      format.number(stored.entries.length),
-      format.number(stored.skipped.length),
-    );
-    return (
-      <Screen
-        title={texts.title}
-        fixed
-        footer={
-          <Button
-            label={texts.done}
-            onPress={() => navigation.popTo('Home', { screen: 'Timeline' })}
-          />
-        }
-      >
-        <FlashList
-          data={stored.skipped}
-          ListHeaderComponent={<EmptyState glyph={Check} title={counts} />}
-          renderItem={({ item }) => (
-            <ListRow title={texts.line(item.line)} value={texts.reason[item.reason]} />
-          )}
-        />
-      </Screen>
-    );
-  }
-  if (table) return <ImportReview table={table} onStored={setStored} />;
+  if (stored)
+    return <ImportResult {...stored} notices={notices} onUndone={() => setStored(null)} />;
+  if (picked) return <ImportReview {...picked} onStored={finish} />;
   return (
     <Screen title={texts.title}>
       <EmptyState glyph={FileDown} title={texts.pickTitle} message={texts.pickHint}>
         {refusal && <Banner tone="danger" message={texts.refusal[refusal.reason]} />}
+        {progress !== null && <Progress label={texts.reading} share={progress} />}
         <Button label={texts.pick} onPress={pick} />
       </EmptyState>
+      {earlier.length > 0 && (
+        <Section title={texts.earlier}>
+          <Group>
+            {earlier.map((past) => (
+              <ListRow
+                key={past.id}
+                title={past.fileName}
+                detail={`${format.date(localTimeAt(past.at))} · ${terms.entries(past.entries)}`}
+                onPress={() => undo(past)}
+              />
+            ))}
+          </Group>
+        </Section>
+      )}
     </Screen>
   );
 }

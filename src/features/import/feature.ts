@@ -1,5 +1,5 @@
 import type { Feature } from '@/state/feature';
 
 export const importFeature: Feature = {
-  vehicleScreens: { Import: async () => (await import('./ImportScreen')).ImportScreen },
+  screens: { Import: async () => (await import('./ImportScreen')).ImportScreen },
 };

@@ -4,6 +4,7 @@ import type { Finding, Fix } from '@/domain/check/finding';
 import type { Placed } from '@/domain/figures/order';
 import { DAY } from '@/domain/time';
 import { useTexts } from '@/i18n/context';
+import { entryValues } from '@/i18n/entryValues';
 import type { Format } from '@/i18n/format';
 import { logCheckTexts } from '@/i18n/texts/logCheck';
 import { termTexts } from '@/i18n/texts/terms';
@@ -16,7 +17,7 @@ import { EntryIcon } from '@/ui/EntryIcon';
 import { ListRow } from '@/ui/ListRow';
 import { Row, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { explanationOf, headingOf, labelOf, valuesOf } from './wording';
+import { explanationOf, headingOf, labelOf } from './wording';
 
 interface Props {
   finding: Finding;
@@ -40,7 +41,7 @@ export function FindingCard({ finding, format, onAnswer }: Props): ReactNode {
     <ListRow
       leading={<EntryIcon type={entry.type} />}
       title={`${terms.entryType[entry.type]}, ${isTwin ? format.dateAndTime(localTime) : format.date(localTime)}`}
-      detail={valuesOf(entry, format)}
+      detail={entryValues(entry, format)}
       onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
     />
   );

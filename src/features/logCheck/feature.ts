@@ -3,5 +3,5 @@ import { LogCheckNotice } from './LogCheckNotice';
 
 export const logCheckFeature: Feature = {
   vehicleScreens: { LogCheck: async () => (await import('./LogCheckScreen')).LogCheckScreen },
-  notices: { Timeline: LogCheckNotice, Statistics: LogCheckNotice },
+  notices: { Timeline: LogCheckNotice, Statistics: LogCheckNotice, Import: LogCheckNotice },
 };

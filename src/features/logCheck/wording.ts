@@ -87,15 +87,3 @@ export function labelOf(fix: Fix, entry: LogEntry, format: Format): string {
       return texts.replacedAt(format.distance(fix.oldReading));
   }
 }
-
-/** Reading, quantity and total, as far as the entry has them. */
-export function valuesOf(entry: LogEntry, format: Format): string {
-  const { odometerKm, quantity, totalCost } = entry;
-  return [
-    odometerKm !== null && format.distance(odometerKm),
-    quantity !== null && format.quantity(quantity, unitOfFill(entry)),
-    totalCost !== null && format.money(totalCost),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}

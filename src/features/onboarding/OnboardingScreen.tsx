@@ -20,7 +20,7 @@ const SHOWN_TYPES = ['fuel', 'charge', 'service', 'insurance', 'repair'] as cons
 
 export function OnboardingScreen({ notices }: SlotProps): ReactNode {
   const texts = useTexts(onboardingTexts);
-  const { addVehicle } = useTexts(commonTexts);
+  const { addVehicle, restore } = useTexts(commonTexts);
   const navigation = useNavigate();
   return (
     <Screen>
@@ -42,6 +42,12 @@ export function OnboardingScreen({ notices }: SlotProps): ReactNode {
             glyph={Plus}
             onPress={() => navigation.navigate('VehicleEditor')}
           />
+          <Button
+            kind="secondary"
+            label={texts.import}
+            onPress={() => navigation.navigate('Import')}
+          />
+          <Button kind="secondary" label={restore} onPress={() => navigation.navigate('Restore')} />
           {notices}
         </Stack>
         <AppearanceChoices theme={useSession().settings.theme} onChange={useChangeSettings()} />

@@ -1,97 +1,105 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useMemo } from 'react';
-import type { EmissionFactors } from '@/domain/emissions';
-import { unitOf } from '@/domain/entry';
-import type { Analysis } from '@/domain/figures/analysis';
+import { ownershipOf } from '@/domain/figures/ownership';
+import { aYearEarlier } from '@/domain/figures/range';
 import { summarise } from '@/domain/figures/summary';
 import { useTexts } from '@/i18n/context';
+import { type FigureCard, figureCards } from '@/i18n/figureCards';
 import { statisticsTexts } from '@/i18n/texts/statistics';
-import { termTexts } from '@/i18n/texts/terms';
 import { useNavigate } from '@/state/routes';
-import { useVehicleFormat } from '@/state/session';
-import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
+import { Card, Section } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Stack';
+import { Table } from '@/ui/Table';
 import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+import type { ChosenRange } from './useRange';
+import type { Figures } from './WithFigures';
 
-export function FigureCards({
-  analysis,
-  factors,
-}: {
-  analysis: Analysis;
-  factors: EmissionFactors;
-}): ReactNode {
+export function FigureCards(props: Figures & ChosenRange & { compares: boolean }): ReactNode {
+  const { analysis, factors, format, range, today, compares } = props;
   const texts = useTexts(statisticsTexts);
-  const terms = useTexts(termTexts);
   const navigation = useNavigate();
-  const { vehicle, log } = analysis;
-  const format = useVehicleFormat(vehicle);
-  const summary = useMemo(() => summarise(analysis, factors), [analysis, factors]);
-  const {
-    distance,
-    costPerKm,
-    costPerKmBetweenReadings: between,
-    unpriced,
-    missingFactor,
-    co2,
-  } = summary;
-  const range = [
-    ...new Set([log[0], log.at(-1)].map((placed) => format.date(placed?.localTime ?? 0))),
-  ].join(' – ');
-  const withoutPrice = unpriced > 0 && texts.unpriced(terms.entries(unpriced));
-  const energies =
-    summary.energies.length > 0
-      ? summary.energies
-      : [{ energy: vehicle.fuelType ?? ('electricity' as const), consumption: null }];
-
-  const card = (
-    title: string,
-    figure: string | null,
-    notes: (string | false)[],
-    action?: ReactNode,
-  ): ReactNode => (
-    <Card key={title} style={{ flexGrow: 1 }}>
-      <Text role="heading" aria-level={2} variant="caption" color="muted" bold>
-        {title}
-      </Text>
-      <Text variant={figure ? 'heading' : 'body'}>{figure ?? texts.notEnough}</Text>
-      <Text variant="caption" color="muted">
-        {[...notes, range].filter(Boolean).join('\n')}
-      </Text>
-      {action}
-    </Card>
+  const summary = useMemo(() => summarise(analysis, factors, range), [analysis, factors, range]);
+  const earlier = useMemo(
+    () => (compares ? summarise(analysis, factors, aYearEarlier(range)) : null),
+    [analysis, factors, range, compares],
   );
+  const { perMonth, trueCost } = ownershipOf(analysis, summary, range, today);
+  const earlierCards = earlier?.entries.length
+    ? figureCards(earlier, analysis.vehicle, format)
+    : [];
+  const perDistance = (cost: number | null): string =>
+    cost === null ? '–' : format.costPerDistance(cost);
+
+  const changeOf = ({ name, amount }: FigureCard): string => {
+    const before = earlierCards.find((card) => card.name === name);
+    if (amount === null || !before?.amount) return texts.noYearEarlier;
+    const change = (amount - before.amount) / Math.abs(before.amount);
+    return texts.yearEarlier(
+      `${change < 0 ? '−' : '+'}${format.percent(Math.abs(change))}`,
+      before.value,
+    );
+  };
 
   return (
-    <Columns least={160}>
-      {card(texts.totalCost, format.money(summary.totalCost), [withoutPrice])}
-      {card(
-        texts.costPer(format.distanceSymbol()),
-        costPerKm === null ? null : format.costPerDistance(costPerKm),
-        [
-          distance === null ? texts.needsReadings : texts.over(format.distance(distance)),
-          between !== null && texts.betweenReadings(format.costPerDistance(between)),
-          withoutPrice,
-        ],
-      )}
-      {energies.map(({ energy, consumption }) =>
-        card(
-          energies.length > 1 ? terms.energy[energy] : texts.consumption,
-          consumption && format.economy(consumption.per100Km, unitOf(energy)),
-          [consumption ? texts.over(format.distance(consumption.distance)) : texts.needsFullFills],
-        ),
-      )}
-      {card(
-        'CO₂',
-        co2 === null ? null : format.co2(co2),
-        [missingFactor > 0 && `${terms.entries(missingFactor)}: ${terms.missingFactor}`],
-        missingFactor > 0 && (
-          <Button
-            kind="secondary"
-            label={texts.setFactors}
-            onPress={() => navigation.navigate('Tariffs')}
+    <>
+      <Columns least={150}>
+        {figureCards(summary, analysis.vehicle, format).map((card) => (
+          <Touchable
+            key={card.name}
+            testID={`figure-${card.name}`}
+            accessibilityHint={texts.showWorking}
+            onPress={() =>
+              navigation.navigate('Working', { figure: card.name, range: props.choice })
+            }
+            style={{ flexGrow: 1 }}
+          >
+            <Card style={{ flexGrow: 1 }}>
+              <Row spread>
+                <Text variant="caption" color="muted" bold>
+                  {card.label}
+                </Text>
+                <Icon glyph={ChevronRight} color="outline" size={16} />
+              </Row>
+              <Text variant={card.amount === null ? 'body' : 'heading'}>{card.value}</Text>
+              {compares && (
+                <Text variant="caption" color="accent" bold>
+                  {changeOf(card)}
+                </Text>
+              )}
+              <Text variant="caption" color="muted">
+                {[
+                  ...(card.name === 'total' ? [texts.aMonth(format.wholeMoney(perMonth))] : []),
+                  ...card.details,
+                ].join('\n')}
+              </Text>
+            </Card>
+          </Touchable>
+        ))}
+      </Columns>
+      {trueCost && (
+        <Section title={texts.trueCost}>
+          <Table
+            label={texts.trueCost}
+            head={[texts.cost, texts.runningCost, `+ ${texts.depreciation}`]}
+            rows={[
+              [
+                texts.sum,
+                format.money(summary.totalCost),
+                format.money(summary.totalCost + trueCost.depreciation),
+              ],
+              [texts.perMonth, format.money(perMonth), format.money(trueCost.perMonth)],
+              [
+                texts.costPer(format.distanceSymbol()),
+                perDistance(summary.costPerKm),
+                perDistance(trueCost.perKm),
+              ],
+            ]}
           />
-        ),
+        </Section>
       )}
-    </Columns>
+    </>
   );
 }

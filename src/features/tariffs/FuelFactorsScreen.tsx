@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { saveFuelFactors } from '@/data/tariffs';
+import type { FuelFactor } from '@/domain/emissions';
 import { type DrivingFuel, unitOf } from '@/domain/entry';
 import { parseFuelFactors, SUGGESTED_FUEL_FACTORS } from '@/domain/forms/tariffForm';
 import { DRIVING_FUELS } from '@/domain/vehicle';
@@ -14,16 +15,21 @@ import { Chip } from '@/ui/Chip';
 import { Columns } from '@/ui/Columns';
 import { Field } from '@/ui/Field';
 import { FormScreen } from '@/ui/FormScreen';
+import { PendingScreen } from '@/ui/PendingScreen';
 
-/** Opened from Tariffs, which has read the factors already. */
 export function FuelFactorsScreen(): ReactNode {
+  const read = useFactors();
+  return read.data ? <FuelFactors stored={read.data.fuelFactors} /> : <PendingScreen read={read} />;
+}
+
+function FuelFactors({ stored }: { stored: readonly FuelFactor[] }): ReactNode {
   const texts = useTexts(tariffTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
   const write = useWrite();
-  const stored = useFactors().data?.fuelFactors;
+
   const textOf = (fuel: DrivingFuel): string =>
-    format.field.number(stored?.find(({ fuelType }) => fuelType === fuel)?.gCO2PerL ?? null);
+    format.field.number(stored.find(({ fuelType }) => fuelType === fuel)?.gCO2PerL ?? null);
   const form = useTextForm({
     initial: {
       petrol: textOf('petrol'),

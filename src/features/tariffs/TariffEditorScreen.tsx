@@ -20,10 +20,19 @@ import { Chip, ChipWrap } from '@/ui/Chip';
 import { useDialogs } from '@/ui/dialogs';
 import { Field } from '@/ui/Field';
 import { FormScreen } from '@/ui/FormScreen';
+import { PendingScreen } from '@/ui/PendingScreen';
 import { choicesOf, Segmented } from '@/ui/Segmented';
+import { PriceChanges } from './PriceChanges';
 
-/** Opened from Tariffs, which has read the tariffs already. */
 export function TariffEditorScreen({ route }: RouteProps<'TariffEditor'>): ReactNode {
+  const read = useFactors();
+  if (!read.data) return <PendingScreen read={read} />;
+  return (
+    <TariffEditor stored={read.data.tariffs.find(({ id }) => id === route.params?.tariffId)} />
+  );
+}
+
+function TariffEditor({ stored }: { stored: Tariff | undefined }): ReactNode {
   const texts = useTexts(tariffTexts);
   const terms = useTexts(termTexts);
   const common = useTexts(commonTexts);
@@ -31,7 +40,7 @@ export function TariffEditorScreen({ route }: RouteProps<'TariffEditor'>): React
   const write = useWrite();
   const { confirm } = useDialogs();
   const [id] = useState(useStore().newId);
-  const stored = useFactors().data?.tariffs.find((tariff) => tariff.id === route.params?.tariffId);
+
   const base: Tariff = stored ?? {
     id,
     kind: 'home',
@@ -47,6 +56,11 @@ export function TariffEditorScreen({ route }: RouteProps<'TariffEditor'>): React
       kind: base.kind,
       name: base.name,
       price: format.field.unitPrice(stored?.pricePerKWh ?? null, 'kWh'),
+      fee: format.field.money(base.fee),
+      changes: base.priceChanges.map(({ from, pricePerKWh }) => ({
+        from,
+        price: format.field.unitPrice(pricePerKWh, 'kWh'),
+      })),
       factor: format.field.number(base.gCO2PerKWh),
     },
     parse: (values) =>
@@ -83,7 +97,14 @@ export function TariffEditorScreen({ route }: RouteProps<'TariffEditor'>): React
         placeholder={terms.tariffKind[form.values.kind]}
         {...form.bind('name')}
       />
-      <Field label={texts.price} unit={`${format.currencySymbol()}/kWh`} {...form.bind('price')} />
+      <Field
+        label={texts.price}
+        unit={`${format.currencySymbol()}/kWh`}
+        hint={form.values.kind === 'solar' ? texts.solarHint : null}
+        {...form.bind('price')}
+      />
+      <PriceChanges form={form} />
+      <Field label={texts.fee} unit={format.currencySymbol()} {...form.bind('fee')} />
       <Section note={texts.gridSource}>
         <Field label={texts.factor} unit="g/kWh" {...form.bind('factor')} />
         <ChipWrap>

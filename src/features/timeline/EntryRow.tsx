@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Entry } from '@/domain/entry';
 import { localTimeOf } from '@/domain/time';
@@ -8,23 +10,29 @@ import { termTexts } from '@/i18n/texts/terms';
 import { useNavigate } from '@/state/routes';
 import { radius, space } from '@/theme/metrics';
 import { EntryIcon } from '@/ui/EntryIcon';
+import { Icon } from '@/ui/Icon';
 import { Row, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+import type { Remark } from './remarks';
 
-/** The consumption of the span that an entry closes, or that its reading was set aside. */
-export type Remark = number | 'setAside';
-
-export function EntryRow({
-  entry,
-  remark,
-  format,
-}: {
+interface Props {
   entry: Entry;
   remark?: Remark;
   format: Format;
-}): ReactNode {
+  /** Undefined while nothing is being selected. */
+  isSelected?: boolean;
+  onToggle: (id: string) => void;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  remark,
+  format,
+  isSelected,
+  onToggle,
+}: Props): ReactNode {
   const texts = entryTexts[format.locale.language];
   const terms = termTexts[format.locale.language];
   const navigation = useNavigate();
@@ -33,19 +41,33 @@ export function EntryRow({
     entry.fuelType === 'adblue' ? terms.energy.adblue : terms.entryType[type],
     unit && quantity !== null && format.quantity(quantity, unit),
     type === 'fuel' && !entry.fullFill && texts.partial,
+    entry.quantityEstimated && texts.estimated,
+    entry.monthlyTotal && texts.wholeMonth,
+    entry.tireSet && terms.tireSet[entry.tireSet],
   ];
   const details = [
     format.date(localTimeOf(entry), 'dayAndMonth'),
     odometerKm !== null && format.distance(odometerKm),
+    entry.foreignCurrency && format.money(entry.foreignTotal ?? 0, entry.foreignCurrency),
     entry.place,
     entry.note,
   ];
   return (
     <Touchable
       testID="entry-row"
-      onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={() =>
+        isSelected === undefined
+          ? navigation.navigate('EntryEditor', { entryId: entry.id })
+          : onToggle(entry.id)
+      }
+      onLongPress={() => onToggle(entry.id)}
       style={[styles.row, { backgroundColor: useColors().surface }]}
     >
+      {isSelected !== undefined && (
+        <Icon glyph={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'outline'} />
+      )}
       <EntryIcon type={type} />
       <Stack grow>
         <Row spread>
@@ -73,7 +95,7 @@ export function EntryRow({
       </Stack>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,25 +1,47 @@
 import { type ReactNode, useState } from 'react';
-import { activeVehicleId, saveVehicle } from '@/data/vehicles';
-import { parseVehicleForm, vehicleToForm } from '@/domain/forms/vehicleForm';
-import { buildVehicle, burnsFuel, POWERTRAINS, takesCharge } from '@/domain/vehicle';
+import { activeVehicleId, readPhotos, saveVehicle } from '@/data/vehicles';
+import { type Attachment, JPEG } from '@/domain/attachment';
+import { parseVehicleForm, type VehicleForm, vehicleToForm } from '@/domain/forms/vehicleForm';
+import { buildVehicle, burnsFuel, POWERTRAINS, takesCharge, type Vehicle } from '@/domain/vehicle';
 import { useFormat, useTexts } from '@/i18n/context';
 import { commonTexts } from '@/i18n/texts/common';
 import { termTexts } from '@/i18n/texts/terms';
 import { vehicleTexts } from '@/i18n/texts/vehicles';
-import { useTextForm } from '@/state/form';
+import { useAttachments } from '@/state/attachments';
+import { type Form, useTextForm } from '@/state/form';
 import type { RouteProps } from '@/state/routes';
 import { useSession } from '@/state/session';
-import { useStore, useWrite } from '@/state/store';
+import { useRead, useStore, useWrite } from '@/state/store';
+import { Attachments } from '@/ui/attachments/Attachments';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
 import { Field } from '@/ui/Field';
 import { FormScreen } from '@/ui/FormScreen';
+import { PendingScreen } from '@/ui/PendingScreen';
 import { choicesOf, Segmented } from '@/ui/Segmented';
+import { MakeAndModel } from './MakeAndModel';
 import { useDeleteVehicle } from './useDeleteVehicle';
 import { VehicleDetails } from './VehicleDetails';
 
-export function VehicleEditorScreen({ navigation, route }: RouteProps<'VehicleEditor'>): ReactNode {
+export function VehicleEditorScreen(props: RouteProps<'VehicleEditor'>): ReactNode {
+  const { key, params } = props.route;
+  const read = useRead(['vehicleEditor', key], ({ db }) => readPhotos(db), { once: true });
+  if (!read.data) return <PendingScreen read={read} />;
+  const own = read.data.filter(({ vehicleId }) => vehicleId === params?.vehicleId);
+  return (
+    <VehicleEditor
+      {...props}
+      photos={own.map(({ id, filePath }) => ({ id, filePath, mime: JPEG }))}
+    />
+  );
+}
+
+function VehicleEditor({
+  navigation,
+  route,
+  photos,
+}: RouteProps<'VehicleEditor'> & { photos: Attachment[] }): ReactNode {
   const texts = useTexts(vehicleTexts);
   const terms = useTexts(termTexts);
   const common = useTexts(commonTexts);
@@ -35,16 +57,17 @@ export function VehicleEditorScreen({ navigation, route }: RouteProps<'VehicleEd
   const base = stored ?? blank;
   const { volumeUnit } = format.locale.units;
 
-  const form = useTextForm({
-    initial: vehicleToForm(base, format.field, volumeUnit),
+  const form: Form<VehicleForm> = useTextForm<VehicleForm, Vehicle>({
+    initial: vehicleToForm(base, photos, format.field, volumeUnit),
     parse: (values) => parseVehicleForm(values, base, volumeUnit),
-    save: (vehicle) =>
+    save: (vehicle): Promise<void> =>
       write(async (store) => {
-        await saveVehicle(store, vehicle);
+        await saveVehicle(store, vehicle, values.photos);
         if (!stored) await activeVehicleId.write(store.db, vehicle.id);
       }),
   });
   const { values, bind } = form;
+  const attaching = useAttachments({ kind: 'photos', ...bind('photos') });
 
   return (
     <FormScreen
@@ -72,10 +95,7 @@ export function VehicleEditorScreen({ navigation, route }: RouteProps<'VehicleEd
           />
         </Section>
       )}
-      <Columns>
-        <Field label={texts.make} {...bind('make')} />
-        <Field label={texts.model} {...bind('model')} />
-      </Columns>
+      <MakeAndModel form={form} />
       <Columns>
         <Field label={texts.variant} {...bind('variant')} />
         <Field label={texts.plate} {...bind('plate')} autoCapitalize="characters" />
@@ -86,6 +106,7 @@ export function VehicleEditorScreen({ navigation, route }: RouteProps<'VehicleEd
         )}
         {takesCharge(values) && <Field label={texts.battery} unit="kWh" {...bind('battery')} />}
       </Columns>
+      <Attachments {...attaching} />
       <VehicleDetails form={form} startsOpen={Boolean(stored)} />
       {stored && (
         <Button

@@ -2,11 +2,15 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
+import { readPhotos } from '@/data/vehicles';
 import { useTexts } from '@/i18n/context';
 import { commonTexts } from '@/i18n/texts/common';
 import { vehicleTexts } from '@/i18n/texts/vehicles';
+import { useAddresses } from '@/state/fileAddresses';
 import type { RouteProps } from '@/state/routes';
 import { useSession } from '@/state/session';
+import { useRead } from '@/state/store';
+import { Thumbnail } from '@/ui/attachments/Thumbnail';
 import { Button, IconButton } from '@/ui/Button';
 import { Group } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
@@ -20,6 +24,10 @@ export function VehicleListScreen({ navigation }: RouteProps<'VehicleList'>): Re
   const common = useTexts(commonTexts);
   const { vehicles } = useSession();
   const deleteVehicle = useDeleteVehicle();
+  const photos = useRead(['photos'], ({ db }) => readPhotos(db)).data;
+  const covers = useAddresses(
+    vehicles.map(({ id }) => photos?.find(({ vehicleId }) => vehicleId === id)?.filePath),
+  );
   const add = (): void => navigation.navigate('VehicleEditor');
 
   return (
@@ -27,9 +35,10 @@ export function VehicleListScreen({ navigation }: RouteProps<'VehicleList'>): Re
       title={common.vehicles}
       footer={<Button label={common.addVehicle} glyph={Plus} onPress={add} />}
     >
-      {vehicles.map((vehicle) => {
+      {vehicles.map((vehicle, index) => {
         const remove = async (): Promise<void> => {
-          if ((await deleteVehicle(vehicle)) && vehicles.length === 1) navigation.popToTop();
+          if ((await deleteVehicle(vehicle)) === 'deleted' && vehicles.length === 1)
+            navigation.popToTop();
         };
         return (
           <SwipeToDelete key={vehicle.id} onDelete={remove}>
@@ -37,9 +46,11 @@ export function VehicleListScreen({ navigation }: RouteProps<'VehicleList'>): Re
               <Row>
                 <Stack grow>
                   <ListRow
-                    glyph={CarFront}
+                    leading={<Thumbnail address={covers[index]} glyph={CarFront} side={72} />}
                     title={vehicle.name}
-                    detail={vehicle.plate}
+                    detail={[vehicle.plate, vehicle.soldOn && common.sold]
+                      .filter(Boolean)
+                      .join(' · ')}
                     trailing={null}
                     onPress={() => navigation.navigate('VehicleEditor', { vehicleId: vehicle.id })}
                   />

@@ -5,4 +5,5 @@ export const vehiclesFeature: Feature = {
     VehicleList: async () => (await import('./VehicleListScreen')).VehicleListScreen,
     VehicleEditor: async () => (await import('./VehicleEditorScreen')).VehicleEditorScreen,
   },
+  background: async () => (await import('./CatalogLoader')).CatalogLoader,
 };

@@ -26,6 +26,9 @@ const en = {
   manageVehicles: 'Manage vehicles',
   addVehicle: 'Add vehicle',
   sold: 'Sold',
+  showMore: (left: string): string => `Show more (${left})`,
+  done: 'Done',
+  restore: 'Restore a backup',
 };
 
 const de: typeof en = {
@@ -56,6 +59,9 @@ const de: typeof en = {
   manageVehicles: 'Fahrzeuge verwalten',
   addVehicle: 'Fahrzeug hinzufügen',
   sold: 'Verkauft',
+  showMore: (left) => `Mehr anzeigen (${left})`,
+  done: 'Fertig',
+  restore: 'Sicherung wiederherstellen',
 };
 
 export const commonTexts = { en, de };

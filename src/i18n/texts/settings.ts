@@ -20,7 +20,10 @@ const en = {
     `Amounts are not converted: ${before} will read ${after}.`,
   changeAnyway: 'Change currency',
   data: 'Your data',
-  import: 'Import CSV',
+  import: 'Import CSV or another app’s file',
+  backup: 'Backup',
+  export: 'Export CSV',
+  about: 'About',
 };
 
 const de: typeof en = {
@@ -37,7 +40,10 @@ const de: typeof en = {
   notConverted: (before, after) => `Beträge werden nicht umgerechnet: Aus ${before} wird ${after}.`,
   changeAnyway: 'Währung umstellen',
   data: 'Deine Daten',
-  import: 'CSV importieren',
+  import: 'CSV oder App-Export importieren',
+  backup: 'Sicherung',
+  export: 'CSV exportieren',
+  about: 'Über die App',
 };
 
 export const settingsTexts = { en, de };

@@ -15,6 +15,16 @@ const en = {
   use: (factor: string): string => `Use ${factor}`,
   deleteTitle: 'Delete this tariff?',
   deleteMessage: 'Its charges keep their cost and CO₂.',
+  fee: 'Fee per charge',
+  solarHint: 'Enter the feed-in rate that you give up by charging.',
+  addChange: 'Add a price change',
+  validFrom: 'Valid from',
+  newPrice: 'New price',
+  removeChange: 'Remove this price',
+  unpriced: (count: number): string =>
+    count === 1 ? '1 charge has no price.' : `${count} charges have no price.`,
+  giveTariff: 'Give them a tariff',
+  priced: 'Charges priced',
 };
 
 const de: typeof en = {
@@ -35,6 +45,16 @@ const de: typeof en = {
   use: (factor) => `${factor} übernehmen`,
   deleteTitle: 'Diesen Tarif löschen?',
   deleteMessage: 'Seine Ladevorgänge behalten Kosten und CO₂.',
+  fee: 'Gebühr pro Ladevorgang',
+  solarHint: 'Trage die Einspeisevergütung ein, auf die du beim Laden verzichtest.',
+  addChange: 'Preisänderung hinzufügen',
+  validFrom: 'Gilt ab',
+  newPrice: 'Neuer Preis',
+  removeChange: 'Diesen Preis entfernen',
+  unpriced: (count) =>
+    count === 1 ? '1 Ladevorgang hat keinen Preis.' : `${count} Ladevorgänge haben keinen Preis.`,
+  giveTariff: 'Tarif zuweisen',
+  priced: 'Preise eingetragen',
 };
 
 export const tariffTexts = { en, de };

@@ -52,6 +52,8 @@ const en = {
   missingFactor: 'missing factor',
   entries: (count: number): string =>
     `${count.toLocaleString('en')} ${count === 1 ? 'entry' : 'entries'}`,
+  months: 'months',
+  days: 'days',
 };
 
 const de: typeof en = {
@@ -98,6 +100,8 @@ const de: typeof en = {
   note: 'Notiz',
   missingFactor: 'Faktor fehlt',
   entries: (count) => `${count.toLocaleString('de')} ${count === 1 ? 'Eintrag' : 'Einträge'}`,
+  months: 'Monate',
+  days: 'Tage',
 };
 
 export const termTexts = { en, de };

@@ -20,14 +20,23 @@ const en = {
   pressure: 'Pressure',
   winterPressure: 'Winter pressure',
   value: 'Purchase and value',
-  valueNote: 'A sale date marks the vehicle as sold and keeps its history.',
+  valueNote:
+    'Both prices give the true cost in Statistics. A sale date keeps the history, and ends reminders and repeating costs.',
   purchasePrice: 'Purchase price',
   currentValue: 'Current value',
   salePrice: 'Sale price',
   soldOn: 'Sold on',
   deleteVehicle: 'Delete vehicle',
   deleteTitle: (name: string): string => `Delete ${name}?`,
-  deleteMessage: 'All its entries are deleted for good.',
+  deleteMessage: (entries: string, reminders: number, files: number): string =>
+    `This deletes ${entries}, ${reminders} ${reminders === 1 ? 'reminder' : 'reminders'} and ${files} ${files === 1 ? 'photo or receipt' : 'photos and receipts'} for good. A vehicle marked as sold keeps its history.`,
+  markSold: 'Mark as sold instead',
+  backUpFirst: 'Make a backup first',
+  searchCatalog: 'Make and model',
+  searchHint: 'Search, such as VW Golf',
+  enterManually: 'Enter manually',
+  noMatch: 'The catalog has no such model.',
+  findInCatalog: 'Search the catalog',
 };
 
 const de: typeof en = {
@@ -52,14 +61,23 @@ const de: typeof en = {
   pressure: 'Luftdruck',
   winterPressure: 'Luftdruck Winter',
   value: 'Kauf und Wert',
-  valueNote: 'Ein Verkaufsdatum markiert das Fahrzeug als verkauft. Der Verlauf bleibt.',
+  valueNote:
+    'Beide Preise ergeben die Vollkosten in der Statistik. Mit einem Verkaufsdatum bleibt der Verlauf; Erinnerungen und wiederkehrende Kosten enden.',
   purchasePrice: 'Kaufpreis',
   currentValue: 'Aktueller Wert',
   salePrice: 'Verkaufspreis',
   soldOn: 'Verkauft am',
   deleteVehicle: 'Fahrzeug löschen',
   deleteTitle: (name) => `${name} löschen?`,
-  deleteMessage: 'Alle Einträge werden endgültig gelöscht.',
+  deleteMessage: (entries, reminders, files) =>
+    `Endgültig gelöscht werden ${entries}, ${reminders} ${reminders === 1 ? 'Erinnerung' : 'Erinnerungen'} und ${files} ${files === 1 ? 'Foto oder Beleg' : 'Fotos und Belege'}. Ein als verkauft markiertes Fahrzeug behält seinen Verlauf.`,
+  markSold: 'Lieber als verkauft markieren',
+  backUpFirst: 'Erst eine Sicherung erstellen',
+  searchCatalog: 'Marke und Modell',
+  searchHint: 'Suchen, etwa VW Golf',
+  enterManually: 'Selbst eingeben',
+  noMatch: 'Dieses Modell steht nicht im Katalog.',
+  findInCatalog: 'Im Katalog suchen',
 };
 
 export const vehicleTexts = { en, de };

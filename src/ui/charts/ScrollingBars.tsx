@@ -1,5 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useFormat } from '@/i18n/context';
+import { valueAxis } from '@/theme/axis';
 import type { EntryColorName } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import { Text } from '../Text';
@@ -9,6 +11,7 @@ import { type Stack, StackedBars } from './StackedBars';
 
 const BAR_WIDTH = 52;
 const HEIGHT = 150;
+const CENTS = 100;
 /** One drawing of twenty years would exceed what a phone can paint, so it comes in pages. */
 const BARS_PER_PAGE = 8;
 
@@ -28,72 +31,90 @@ export function ScrollingBars({
   selected,
   onSelect,
 }: Props): ReactNode {
+  const format = useFormat();
   const { accentSoft } = useColors();
-  const { pages, min, max } = useMemo(() => {
-    // Hidden categories count too, so that hiding one lowers its bars instead of rescaling them.
-    const reach = (side: (a: number, b: number) => number): number =>
-      stacks.reduce(
-        (most, stack) =>
-          side(
-            most,
-            Object.values(stack).reduce((sum, cents) => sum + side(0, cents), 0),
-          ),
-        0,
-      );
+  const { pages, axis } = useMemo(() => {
     const newestFirst = [];
     for (let end = stacks.length; end > 0; end -= BARS_PER_PAGE) {
       const start = Math.max(0, end - BARS_PER_PAGE);
       newestFirst.push({ start, stacks: stacks.slice(start, end) });
     }
-    return { pages: newestFirst, min: reach(Math.min), max: reach(Math.max) || 1 };
+    // Hidden categories count too, so that hiding one lowers its bars instead of rescaling them.
+    return {
+      pages: newestFirst,
+      axis: valueAxis(
+        stacks.map((stack) => Object.values(stack)),
+        CENTS,
+      ),
+    };
   }, [stacks]);
 
   return (
-    <FlatList
-      horizontal
-      inverted
-      data={pages}
-      initialNumToRender={2}
-      windowSize={5}
-      keyExtractor={({ start }) => String(start)}
-      renderItem={({ item }) => (
-        <View>
-          <View style={styles.columns}>
-            {item.stacks.map((_, offset) => {
-              const index = item.start + offset;
-              const { label, spoken } = describe(index);
-              return (
-                <Touchable
-                  key={index}
-                  aria-label={spoken}
-                  onPress={() => onSelect(index)}
-                  style={[styles.column, index === selected && { backgroundColor: accentSoft }]}
-                >
-                  <Text variant="caption" color="muted" align="center">
-                    {label}
-                  </Text>
-                </Touchable>
-              );
-            })}
+    <View style={styles.columns}>
+      <View aria-hidden style={styles.axis}>
+        {axis.levels.map((cents) => (
+          <Text
+            key={cents}
+            variant="caption"
+            color="muted"
+            align="right"
+            maxFontSizeMultiplier={1.3}
+          >
+            {format.wholeMoney(cents)}
+          </Text>
+        ))}
+      </View>
+      <FlatList
+        horizontal
+        inverted
+        data={pages}
+        initialNumToRender={2}
+        windowSize={5}
+        keyExtractor={({ start }) => String(start)}
+        renderItem={({ item }) => (
+          <View>
+            <View style={styles.columns}>
+              {item.stacks.map((_, offset) => {
+                const index = item.start + offset;
+                const { label, spoken } = describe(index);
+                return (
+                  <Touchable
+                    key={index}
+                    aria-label={spoken}
+                    onPress={() => onSelect(index)}
+                    style={[styles.column, index === selected && { backgroundColor: accentSoft }]}
+                  >
+                    <Text variant="caption" color="muted" align="center">
+                      {label}
+                    </Text>
+                  </Touchable>
+                );
+              })}
+            </View>
+            <View aria-hidden testID="bars" style={styles.bars}>
+              <StackedBars
+                stacks={item.stacks}
+                categories={categories}
+                axis={axis}
+                width={item.stacks.length * BAR_WIDTH}
+                height={HEIGHT}
+              />
+            </View>
           </View>
-          <View aria-hidden testID="bars" style={styles.bars}>
-            <StackedBars
-              stacks={item.stacks}
-              categories={categories}
-              min={min}
-              max={max}
-              width={item.stacks.length * BAR_WIDTH}
-              height={HEIGHT}
-            />
-          </View>
-        </View>
-      )}
-    />
+        )}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
+  axis: {
+    height: HEIGHT + space.l,
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    paddingRight: space.xs,
+  },
   column: {
     width: BAR_WIDTH,
     paddingTop: HEIGHT + space.m,

@@ -13,14 +13,14 @@ export type Stack = Partial<Record<EntryColorName, number>>;
 interface Props {
   stacks: Stack[];
   categories: EntryColorName[];
-  min: number;
-  max: number;
+  axis: { min: number; max: number; step: number };
   width: number;
   height: number;
 }
 
 /** Only the bars. Labels and taps are ordinary controls, so that screen readers reach them. */
-export function StackedBars({ stacks, categories, min, max, width, height }: Props): ReactNode {
+export function StackedBars({ stacks, categories, axis, width, height }: Props): ReactNode {
+  const { min, max, step } = axis;
   const canvas = useRef<HTMLElement>(null);
   const scheme = useScheme();
   const { separator } = useColors();
@@ -33,7 +33,7 @@ export function StackedBars({ stacks, categories, min, max, width, height }: Pro
       yAxis: {
         min,
         max,
-        interval: (max - min) / 3,
+        interval: step,
         axisLabel: { show: false },
         splitLine: { lineStyle: { color: separator } },
       },
@@ -47,6 +47,6 @@ export function StackedBars({ stacks, categories, min, max, width, height }: Pro
       })),
     });
     return () => chart.dispose();
-  }, [stacks, categories, min, max, width, height, scheme, separator]);
+  }, [stacks, categories, min, max, step, width, height, scheme, separator]);
   return <SvgChart ref={canvas as never} handleGesture={false} />;
 }

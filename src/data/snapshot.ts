@@ -1,0 +1,58 @@
+import { sql } from 'kysely';
+import {
+  emptySnapshot,
+  OWN_TABLES,
+  type OwnTable,
+  type OwnTables,
+  type Snapshot,
+} from '@/domain/records';
+import { decodeRow } from './columns';
+import type { Db } from './database';
+
+const PAGE_ROWS = 2000;
+
+export async function columnsOf(db: Db, table: string): Promise<string[]> {
+  const { rows } = await sql<{
+    name: string;
+  }>`select name from pragma_table_info(${table})`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/** Hands over all rows of a table. A page comes as one JSON text, many times quicker than row by row. */
+export async function eachPage<Table extends OwnTable>(
+  db: Db,
+  table: Table,
+  take: (rows: OwnTables[Table][]) => Promise<void> | void,
+): Promise<void> {
+  const columns = (await columnsOf(db, table)).filter(
+    (name) => table !== 'Settings' || name !== 'id',
+  );
+  const values = sql.join(columns.map((name) => sql.id(name)));
+  const blank = Object.fromEntries(columns.map((name): [string, unknown] => [name, null]));
+  for (let after = 0; ;) {
+    const { rows } = await sql<{ packed: string; last: number | null }>`
+      select json_group_array(json_array(${values})) as packed, max(position) as last
+      from (select rowid as position, * from ${sql.id(table)} where rowid > ${after} order by rowid limit ${PAGE_ROWS})`.execute(
+      db,
+    );
+    const [page] = rows;
+    if (!page?.last) return;
+    after = page.last;
+    const unpacked = (JSON.parse(page.packed) as unknown[][]).map((cells) => {
+      const row = { ...blank };
+      columns.forEach((name, index) => {
+        if (cells[index] !== null) row[name] = cells[index];
+      });
+      return decodeRow(row);
+    });
+    await take(unpacked as unknown as OwnTables[Table][]);
+    if (unpacked.length < PAGE_ROWS) return;
+  }
+}
+
+export async function readSnapshot(db: Db): Promise<Snapshot> {
+  const snapshot = emptySnapshot();
+  for (const table of OWN_TABLES)
+    await eachPage(db, table, (rows) => void (snapshot[table] as object[]).push(...rows));
+  return snapshot;
+}

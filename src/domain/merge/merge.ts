@@ -1,0 +1,141 @@
+import {
+  type AnyRecord,
+  emptySnapshot,
+  parentIdOf,
+  RECORD_TABLES,
+  type RecordTable,
+  type Snapshot,
+  type Tombstone,
+} from '../records';
+import { isAsPosted } from '../recurringCost';
+import { newerOf } from './content';
+import type { Twin } from './twins';
+
+export interface MergeChoices {
+  /** The twins that the owner says are the same. */
+  same: readonly Twin[];
+  keepDeletedThere: boolean;
+  bringBackDeletedHere: boolean;
+}
+
+export const PLAIN_MERGE: MergeChoices = {
+  same: [],
+  keepDeletedThere: false,
+  bringBackDeletedHere: false,
+};
+
+interface Candidate {
+  table: RecordTable;
+  row: AnyRecord;
+  /** The owner wants it, whatever a tombstone says. */
+  isKept: boolean;
+}
+
+/** The newer row or deletion wins. Both directions give the same result, and so does a repeat. */
+export function mergeSnapshots(mine: Snapshot, theirs: Snapshot, choices: MergeChoices): Snapshot {
+  const tombstones = mergeTombstones([
+    ...mine.Tombstone,
+    ...theirs.Tombstone,
+    ...choices.same.map(aliasOf),
+  ]);
+  const candidates = new Map<string, Candidate>();
+  const sides = [
+    [mine, choices.keepDeletedThere],
+    [theirs, choices.bringBackDeletedHere],
+  ] as const;
+  for (const table of RECORD_TABLES) {
+    for (const [side, isKept] of sides) {
+      for (const original of side[table]) {
+        const row = followAliases(original, tombstones);
+        const rival = candidates.get(row.id);
+        const isTwin =
+          table === 'Vehicle' && choices.same.some((twin) => twin.theirs === original.id);
+        const winner = !rival ? row : isTwin ? combined(rival.row, row) : newerOf(rival.row, row);
+        candidates.set(row.id, { table, row: winner, isKept: isKept || Boolean(rival?.isKept) });
+      }
+    }
+  }
+
+  const lastActivity = activityOf([...candidates.values()], tombstones);
+  const merged = { ...emptySnapshot(), Settings: mine.Settings };
+  const alive = new Set<string | null>([null]);
+  for (const { table, row, isKept } of candidates.values()) {
+    const deletedAt = tombstones.get(row.id)?.deletedAt ?? -Infinity;
+    const survives = isKept || (lastActivity.get(row.id) ?? 0) > deletedAt;
+    if (!survives || !alive.has(parentIdOf(row))) continue;
+    alive.add(row.id);
+    tombstones.delete(row.id);
+    // Stamped past its deletion, so that it also returns on the device that deleted it.
+    (merged[table] as AnyRecord[]).push(
+      row.updatedAt > deletedAt ? row : { ...row, updatedAt: deletedAt + 1 },
+    );
+  }
+  merged.Tombstone = [...tombstones.values()];
+
+  const factors = new Map(mine.FuelFactor.map((factor) => [factor.fuelType, factor]));
+  for (const factor of theirs.FuelFactor) {
+    factors.set(factor.fuelType, newerOf(factors.get(factor.fuelType) ?? factor, factor));
+  }
+  merged.FuelFactor = [...factors.values()];
+  return merged;
+}
+
+/** When the owner last touched each row or anything that belongs to it. `candidates` has parents first. */
+function activityOf(
+  candidates: Candidate[],
+  tombstones: Map<string, Tombstone>,
+): Map<string, number> {
+  const latest = new Map<string, number>();
+  for (const { row } of candidates.reverse()) {
+    const ofChildren = latest.get(row.id) ?? 0;
+    const time = Math.max(row.updatedAt, ofChildren);
+    latest.set(row.id, time);
+    const parentId = parentIdOf(row);
+    if (parentId === null || time <= (tombstones.get(row.id)?.deletedAt ?? -Infinity)) continue;
+    const byOwner = 'recurringId' in row && isAsPosted(row) ? ofChildren : time;
+    latest.set(parentId, Math.max(latest.get(parentId) ?? 0, byOwner));
+  }
+  return latest;
+}
+
+/** The greater id gives way, so aliases form no circle and both devices choose alike. */
+function aliasOf({ table, mine, theirs }: Twin): Tombstone {
+  const [mergedInto, id] = mine < theirs ? [mine, theirs] : [theirs, mine];
+  return { id, tableName: table, deletedAt: 0, mergedInto };
+}
+
+function mergeTombstones(all: Tombstone[]): Map<string, Tombstone> {
+  const merged = new Map<string, Tombstone>();
+  for (const tombstone of all) {
+    const rival = merged.get(tombstone.id) ?? tombstone;
+    const [mergedInto = null] = [rival, tombstone].flatMap((one) => one.mergedInto ?? []).sort();
+    merged.set(tombstone.id, {
+      ...tombstone,
+      mergedInto,
+      deletedAt: Math.max(rival.deletedAt, tombstone.deletedAt),
+    });
+  }
+  return merged;
+}
+
+function followAliases(row: AnyRecord, tombstones: Map<string, Tombstone>): AnyRecord {
+  let followed = row;
+  for (const field of ['id', 'vehicleId', 'tariffId']) {
+    let id = Reflect.get(row, field) as string | null | undefined;
+    for (let next; id && (next = tombstones.get(id)?.mergedInto) && next < id; id = next) {
+      followed = { ...followed, [field]: next };
+    }
+  }
+  return followed;
+}
+
+/** The newer of two records of one vehicle, with its gaps filled from the other. */
+function combined(a: AnyRecord, b: AnyRecord): AnyRecord {
+  const newer = newerOf(a, b);
+  const filled = Object.entries(newer).filter(([, value]) => value !== null);
+  return {
+    ...(newer === a ? b : a),
+    ...Object.fromEntries(filled),
+    updatedAt: newer.updatedAt + 1,
+  };
+}

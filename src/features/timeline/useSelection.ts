@@ -1,0 +1,25 @@
+import { useCallback, useState } from 'react';
+import type { Vehicle } from '@/domain/vehicle';
+
+/** The entries ticked on the Timeline. `selected` is null while none are being chosen. */
+export function useSelection({ id: vehicleId }: Vehicle): {
+  selected: Set<string> | null;
+  select: (ids: string[] | null) => void;
+  toggle: (id: string) => void;
+} {
+  const [selection, setSelection] = useState<{ vehicleId: string; ids: Set<string> } | null>(null);
+  const toggle = useCallback(
+    (id: string) =>
+      setSelection((before) => {
+        const ids = new Set(before?.vehicleId === vehicleId ? before.ids : []);
+        if (!ids.delete(id)) ids.add(id);
+        return { vehicleId, ids };
+      }),
+    [vehicleId],
+  );
+  return {
+    selected: selection?.vehicleId === vehicleId ? selection.ids : null,
+    select: (ids) => setSelection(ids && { vehicleId, ids: new Set(ids) }),
+    toggle,
+  };
+}

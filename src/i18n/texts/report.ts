@@ -1,0 +1,83 @@
+const en = {
+  title: 'PDF report',
+  kind: 'Vehicle report',
+  period: 'Period',
+  from: 'From',
+  to: 'To',
+  allTime: 'All time',
+  notADay: 'Choose a date.',
+  endsBeforeStart: 'This lies before the start.',
+  include: 'Include',
+  alwaysIncluded: 'The vehicle, its figures, the chart and the totals are always included.',
+  entries: 'Entries',
+  notes: 'Notes and places',
+  receipts: 'Receipt images',
+  create: 'Create PDF',
+  nothingInPeriod: 'There are no entries in this period.',
+  tooManyEntries: (most: string): string =>
+    `A report lists at most ${most} entries. Choose a shorter period, or leave out the entries.`,
+  tooManyReceipts: (most: string): string =>
+    `A report holds at most ${most} receipt images. Choose a shorter period, or leave them out.`,
+  readingReceipts: 'Reading receipts',
+
+  model: 'Make and model',
+  plate: 'Licence plate',
+  powertrain: 'Powertrain',
+  firstRegistration: 'First registration',
+  acquired: 'Acquired',
+  lastReading: 'Last odometer reading',
+  spending: 'Spending',
+  byCategory: 'Totals by category',
+  category: 'Category',
+  share: 'Share',
+  entry: 'Entry',
+  quantity: 'Quantity',
+  replaced: (reading: string): string => `Odometer replaced at ${reading}`,
+  doubtful: '* This reading is out of order, and no figure rests on it.',
+  receiptsLeftOut: (count: string): string =>
+    `Receipts not shown because they are PDFs or their file is missing: ${count}.`,
+  source: (app: string, date: string): string =>
+    `Made with ${app} on ${date}, from the owner's own entries.`,
+};
+
+const de: typeof en = {
+  title: 'PDF-Bericht',
+  kind: 'Fahrzeugbericht',
+  period: 'Zeitraum',
+  from: 'Von',
+  to: 'Bis',
+  allTime: 'Gesamter Zeitraum',
+  notADay: 'Wähle ein Datum.',
+  endsBeforeStart: 'Das liegt vor dem Beginn.',
+  include: 'Inhalt',
+  alwaysIncluded: 'Fahrzeug, Kennzahlen, Diagramm und Summen sind immer enthalten.',
+  entries: 'Einträge',
+  notes: 'Notizen und Orte',
+  receipts: 'Belegfotos',
+  create: 'PDF erstellen',
+  nothingInPeriod: 'In diesem Zeitraum gibt es keine Einträge.',
+  tooManyEntries: (most) =>
+    `Ein Bericht listet höchstens ${most} Einträge auf. Wähle einen kürzeren Zeitraum oder lass die Einträge weg.`,
+  tooManyReceipts: (most) =>
+    `Ein Bericht fasst höchstens ${most} Belegfotos. Wähle einen kürzeren Zeitraum oder lass sie weg.`,
+  readingReceipts: 'Belege werden gelesen',
+
+  model: 'Marke und Modell',
+  plate: 'Kennzeichen',
+  powertrain: 'Antrieb',
+  firstRegistration: 'Erstzulassung',
+  acquired: 'Im Besitz seit',
+  lastReading: 'Letzter Kilometerstand',
+  spending: 'Ausgaben',
+  byCategory: 'Summen nach Kategorie',
+  category: 'Kategorie',
+  share: 'Anteil',
+  entry: 'Eintrag',
+  quantity: 'Menge',
+  replaced: (reading) => `Tacho getauscht bei ${reading}`,
+  doubtful: '* Dieser Stand passt nicht in die Reihenfolge und geht in keine Kennzahl ein.',
+  receiptsLeftOut: (count) => `Nicht abgebildete Belege (PDF oder Datei fehlt): ${count}.`,
+  source: (app, date) => `Erstellt mit ${app} am ${date}, nach eigenen Aufzeichnungen.`,
+};
+
+export const reportTexts = { en, de };
