@@ -1,4 +1,6 @@
-import { anEntry, aVehicle, fills } from '@test/records';
+import { anEntry, aReminder, aVehicle, fills } from '@test/records';
+import type { App } from './support/app';
+import { answerNotifications, photo } from './support/device';
 import { expect, test } from './support/test';
 
 const Vehicle = [aVehicle()];
@@ -23,15 +25,13 @@ test('2. Fuel total', async ({ app, page }) => {
 test('3. Consumption', async ({ app, page }) => {
   await app.open({ Vehicle, Entry: fills('10000 40 F; 10500 35 F') });
   await app.openTab('Statistics');
-  await expect(page.getByRole('heading', { name: 'Consumption' }).locator('..')).toContainText(
-    '7.0 l/100 km',
-  );
+  await expect(page.getByTestId('figure-petrol')).toContainText('7.0 l/100 km');
 });
 
 test('4. Insufficient data', async ({ app, page }) => {
   await app.open({ Vehicle, Entry: fills('10000 40 F') });
   await app.openTab('Statistics');
-  await expect(page.getByRole('heading', { name: 'Consumption' }).locator('..')).toContainText(
+  await expect(page.getByTestId('figure-petrol')).toContainText(
     'not enough dataNeed at least two full readings',
   );
 });
@@ -88,6 +88,37 @@ test('7. Category toggle', async ({ app, page }) => {
   await expect.poll(barHeight).toBeCloseTo(before * 0.75, 0);
 });
 
+test('8. Reminder permission denied', async ({ app, page }) => {
+  await answerNotifications(page, 'denied');
+  await app.open({ Vehicle });
+  await app.openTab('Reminders');
+  await app.press('Add reminder');
+  await app.fill({ Date: '2020-01-01' });
+  await app.press('Save');
+  await expect(app.text('This must be in the future.')).toBeVisible();
+  await app.fill({ Date: '2090-01-01' });
+  await app.press('Save');
+  await expect(app.text('Notifications are off')).toBeVisible();
+  await expect(page.getByTestId('reminder')).toContainText('Not scheduled');
+  expect(await app.rows('Reminder')).toMatchObject([{ state: 'notScheduled' }]);
+});
+
+test('9. Reminder fires', async ({ app, page }) => {
+  await answerNotifications(page, 'granted');
+  await page.clock.install({ time: new Date('2027-03-01T10:00:00+01:00') });
+  await app.open({ Vehicle });
+  await app.openTab('Reminders');
+  await app.press('Add reminder');
+  await app.fill({ Title: 'Wipers', Date: '2027-03-01', Time: '10:02' });
+  await app.press('Save');
+  await expect.poll(() => app.rows('Reminder')).toMatchObject([{ state: 'scheduled' }]);
+  await page.clock.fastForward('02:00');
+  await expect.poll(() => page.evaluate('shown.map(({ title }) => title)')).toEqual(['Wipers']);
+  await expect.poll(() => app.rows('Reminder')).toMatchObject([{ state: 'fired' }]);
+  await page.evaluate('shown[0].onclick()');
+  await expect(app.field('Title')).toHaveValue('Wipers');
+});
+
 test('10. CSV import', async ({ app, page }) => {
   const rows = Array.from(
     { length: 12 },
@@ -95,7 +126,7 @@ test('10. CSV import', async ({ app, page }) => {
       `${index === 3 ? '31.02.2026' : index === 7 ? 'soon' : `${index + 10}.03.2026`};${10_000 + index * 500};35,0;63,00`,
   );
   await app.open({ Vehicle });
-  await app.press('Import CSV');
+  await app.press('Import from another app');
   await app.pickFile('Choose file', 'letter.txt', 'Just a line of text');
   await expect(app.text('The file holds no table')).toBeVisible();
   await app.pickFile(
@@ -109,4 +140,54 @@ test('10. CSV import', async ({ app, page }) => {
     await expect(app.text(text)).toBeVisible();
   await app.press('Done');
   await expect.poll(async () => (await app.timeline())[0]).toContain('15,500 km');
+});
+
+async function openWithFiles(app: App): Promise<void> {
+  await answerNotifications(app.page, 'granted');
+  await app.open({
+    Vehicle,
+    Entry: [anEntry({ type: 'tax', cost: 70 })],
+    Reminder: [aReminder({ fireAt: Date.UTC(2090, 0) })],
+  });
+  await app.press(/^Tax/);
+  await app.pickFile('PDF or file', 'bill.pdf', '%PDF-1.4 bill');
+  await expect(app.control('Receipt 1')).toBeVisible();
+  await app.press('Save');
+  await app.openTab('Settings');
+  await app.press('Vehicles');
+  await app.press('Golf');
+  await app.pickFile('Gallery', 'car.jpg', await photo(app.page, 300, 200), 'image/jpeg');
+  await expect(app.control('Photo 1')).toBeVisible();
+  await app.press('Save');
+  await expect(app.page.locator('img').filter({ visible: true })).toHaveCount(1);
+}
+
+test('11. Backup and restore', async ({ app, otherDevice }) => {
+  await openWithFiles(app);
+  await app.press('Back');
+  await app.press(/^Backup/);
+  const backup = await app.download('Export backup');
+
+  await answerNotifications(otherDevice.page, 'granted');
+  await otherDevice.open();
+  await otherDevice.press('Restore a backup');
+  await otherDevice.pickFile('Choose file', 'cut.json', backup.subarray(0, 900));
+  await expect(otherDevice.text('This backup is cut off')).toBeVisible();
+  await otherDevice.pickFile('Choose file', 'backup.json', backup);
+  await expect(otherDevice.page.getByTestId('backup-summary')).toContainText('Photos1');
+  await otherDevice.press('Restore');
+  await expect.poll(() => otherDevice.rows('Reminder')).toMatchObject([{ state: 'scheduled' }]);
+  expect(await otherDevice.rows('Entry')).toEqual(await app.rows('Entry'));
+  expect(await otherDevice.files()).toEqual(await app.files());
+  expect(await app.files()).toHaveLength(2);
+});
+
+test('12. Delete vehicle', async ({ app }) => {
+  await openWithFiles(app);
+  await app.press('Delete vehicle: Golf');
+  await app.press('Delete');
+  await expect(app.text('Know what your car really costs')).toBeVisible();
+  for (const table of ['Entry', 'Reminder', 'Receipt', 'VehiclePhoto'] as const)
+    expect(await app.rows(table)).toEqual([]);
+  expect(await app.files()).toEqual([]);
 });

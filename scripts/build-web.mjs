@@ -14,7 +14,8 @@ const INPUTS = [
   'app.config.ts',
   'metro.config.js',
   'package-lock.json',
-  'scripts/build-web.mjs', 'scripts/finish-web.mjs',
+  'scripts/build-web.mjs',
+  'scripts/finish-web.mjs',
 ];
 
 function filesIn(path) {
@@ -34,7 +35,7 @@ const isFresh =
 
 if (!(isFresh && process.argv.includes('--if-stale'))) {
   runExpo(['export', '--platform', 'web']);
-await finishWeb();
+  await finishWeb();
   fs.mkdirSync('.cache', { recursive: true });
   fs.writeFileSync(STAMP, sources);
 }

@@ -21,14 +21,23 @@ function rewrite(path, change) {
 
 export async function finishWeb() {
   // The database worker looks for SQLite beside itself. The app uses none of the other assets.
-  fs.copyFileSync('node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm', `${SCRIPTS}/sqlite3.wasm`);
-  for (const unused of ['assets', 'metadata.json']) fs.rmSync(`dist/${unused}`, { recursive: true });
+  fs.copyFileSync(
+    'node_modules/@sqlite.org/sqlite-wasm/dist/sqlite3.wasm',
+    `${SCRIPTS}/sqlite3.wasm`,
+  );
+  for (const unused of ['assets', 'metadata.json'])
+    fs.rmSync(`dist/${unused}`, { recursive: true });
 
-  const relative = (text) => text.replaceAll('"/_expo/', '"./_expo/');
-  for (const name of fs.readdirSync(SCRIPTS)) if (name.endsWith('.js')) rewrite(`${SCRIPTS}/${name}`, relative);
+  // Expo writes addresses from the host's root. These start at the page's folder instead.
+  const fromPage = (script) =>
+    script.replaceAll('"/_expo/', 'location.pathname.replace(/[^/]*$$/,"")+"_expo/');
+  for (const name of fs.readdirSync(SCRIPTS))
+    if (name.endsWith('.js')) rewrite(`${SCRIPTS}/${name}`, fromPage);
   // Only here, since the development server needs more than the policy allows.
   const policy = `<meta http-equiv="Content-Security-Policy" content="${POLICY}" />`;
-  rewrite('dist/index.html', (page) => relative(page).replace('<meta name="theme-color"', `${policy}\n    $&`));
+  rewrite('dist/index.html', (page) =>
+    page.replaceAll('"/_expo/', '"_expo/').replace('<meta name="theme-color"', `${policy}\n    $&`),
+  );
 
   await generateSW({
     globDirectory: 'dist',

@@ -1,4 +1,6 @@
 import { buildEntry, type Entry, type EntryInput } from '@/domain/entry';
+import type { RecurringCost } from '@/domain/recurringCost';
+import { blankReminder, type Reminder } from '@/domain/reminder';
 import type { Tariff } from '@/domain/tariff';
 import { DAY } from '@/domain/time';
 import { buildVehicle, type Vehicle } from '@/domain/vehicle';
@@ -57,4 +59,22 @@ export function fills(script: string, fields: Shorthand = {}): Entry[] {
       ...fields,
     });
   });
+}
+
+export function aReminder(fields: Partial<Reminder> = {}): Reminder {
+  return { ...blankReminder('reminder', 'car'), title: 'Inspection', updatedAt: 1, ...fields };
+}
+
+export function aRecurringCost(fields: Partial<RecurringCost> = {}): RecurringCost {
+  const { startsOn = '2026-01-01' } = fields;
+  const plain = { note: null, everyMonths: 1, endsOn: null, postsFrom: startsOn, updatedAt: 1 };
+  return {
+    id: 'lease',
+    vehicleId: 'car',
+    type: 'finance',
+    totalCost: 5000,
+    startsOn,
+    ...plain,
+    ...fields,
+  };
 }

@@ -1,5 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import type { Db } from '@/data/database';
+import type { Tables } from '@/data/tables';
 import { type Seed, seed } from '@test/seed';
 import { databaseOf } from './database';
 
@@ -61,6 +63,35 @@ export class App {
           .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
           .map((row) => (row as HTMLElement).innerText.replace(/\s+/g, ' ')),
       );
+  }
+
+  rows(table: keyof Tables): Promise<any[]> {
+    return this.db.selectFrom(table).selectAll().execute();
+  }
+
+  /** The contents of the stored files, in a fixed order. */
+  async files(): Promise<Buffer[]> {
+    const contents = await this.page.evaluate(async () => {
+      const folder = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('files', { create: true });
+      const all: number[][] = [];
+      for await (const handle of folder.values()) {
+        const bytes = await (handle as FileSystemFileHandle)
+          .getFile()
+          .then((file) => file.arrayBuffer())
+          .catch(() => null);
+        if (bytes) all.push([...new Uint8Array(bytes)]);
+      }
+      return all;
+    });
+    return contents.map((bytes) => Buffer.from(bytes)).sort((a, b) => a.compare(b));
+  }
+
+  async download(button: Name): Promise<Buffer> {
+    const download = this.page.waitForEvent('download');
+    await this.press(button);
+    return readFile(await (await download).path());
   }
 
   /** Presses a button that opens the file chooser, and answers it. */

@@ -17,7 +17,7 @@ export async function watchForFaults(context: BrowserContext): Promise<string[]>
   return faults;
 }
 
-export const test = base.extend<{ app: App; faults: string[] }>({
+export const test = base.extend<{ app: App; otherDevice: App; faults: string[] }>({
   faults: [
     async ({ context }, use) => {
       const faults = await watchForFaults(context);
@@ -27,6 +27,13 @@ export const test = base.extend<{ app: App; faults: string[] }>({
     { auto: true },
   ],
   app: ({ page }, use) => use(new App(page)),
+  async otherDevice({ browser }, use) {
+    const context = await browser.newContext();
+    const faults = await watchForFaults(context);
+    await use(new App(await context.newPage()));
+    await context.close();
+    expect(faults).toEqual([]);
+  },
 });
 
 export { expect };

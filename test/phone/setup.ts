@@ -16,4 +16,4 @@ for (const name of [
   Reflect.deleteProperty(Intl, name);
 }
 
-configure({ asyncUtilTimeout: 120_000 });
+configure({ asyncUtilTimeout: 30_000 });

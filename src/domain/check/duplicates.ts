@@ -52,8 +52,8 @@ function areTwins(first: Placed, second: Placed): boolean {
 function areSameFill(a: LogEntry, b: LogEntry, time: number, distance: number | null): boolean {
   if (distance === null) {
     // A commuter charges the same amount at work and at home, and a wallbox logs brief retries.
-const longest = (a.quantity ?? 0) < BRIEF_CHARGE ? 0 : DAY / 8;
-if (a.type === 'charge') return time <= longest && areClose(a.quantity, b.quantity, 0.01);
+    const longest = (a.quantity ?? 0) < BRIEF_CHARGE ? 0 : DAY / 8;
+    if (a.type === 'charge') return time <= longest && areClose(a.quantity, b.quantity, 0.01);
     return time < DAY && amountsAgree(a, b, 0.02);
   }
   // No vehicle uses a litre or kWh per km, so the second cannot have been needed yet.

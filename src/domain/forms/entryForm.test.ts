@@ -100,3 +100,65 @@ test('typed amounts read back unchanged in every unit', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+describe('with tariffs', () => {
+  const tariffs = [
+    aTariff({ priceChanges: [{ from: '2026-06-01', pricePerKWh: 3500 }] }),
+    aTariff({ id: 'sun', kind: 'solar', pricePerKWh: 800 }),
+  ];
+  const charge = { type: 'charge', tariffId: 'home' } as const;
+
+  test.each<[Partial<EntryForm>, object]>([
+    [
+      { quantity: '10', solarShare: '50' },
+      { unitPrice: 1900, totalCost: 190 },
+    ],
+    [{ quantity: '10', day: '2026-05-31' }, { totalCost: 300 }],
+    [
+      { quantity: '10', day: '2026-06-01', fee: '0,5' },
+      { unitPrice: 3500, totalCost: 400 },
+    ],
+    [
+      { quantity: '10', fee: '1', totalCost: '5' },
+      { unitPrice: 4000, totalCost: 500 },
+    ],
+    [
+      { quantity: '10', fee: '1', totalCost: '0' },
+      { unitPrice: 0, totalCost: 0, fee: null },
+    ],
+    [
+      { quantity: '22', socStart: '30', socEnd: '63' },
+      { totalCost: 660, quantityEstimated: false },
+    ],
+    [
+      { socStart: '20', socEnd: '70' },
+      { quantity: 30_000, totalCost: 900, quantityEstimated: true },
+    ],
+    [{ quantity: '10', trip: '120,5' }, { odometerKm: 10_120_500 }],
+    [
+      { quantity: '10', totalCost: '8', foreignCurrency: 'CHF', rate: '1,055' },
+      { totalCost: 844, foreignTotal: 800, exchangeRate: 1_055_000 },
+    ],
+  ])('%j gives %j, and opens and saves unchanged', (typed, stored) => {
+    const base = save({ ...charge, ...typed }, { tariffs });
+    expect(base).toMatchObject(stored);
+    expect(save({ note: 'later' }, { base, tariffs: [aTariff({ pricePerKWh: 9900 })] })).toEqual({
+      ...base,
+      note: 'later',
+    });
+  });
+
+  test.each<[Partial<EntryForm>, object]>([
+    [{ socEnd: '120' }, { socEnd: { code: 'notPercent' } }],
+    [{ socStart: '80', socEnd: '20' }, { socEnd: { code: 'belowStartPercent' } }],
+    [{ monthlyTotal: true }, { odometer: { code: 'required' } }],
+    [{ foreignCurrency: 'CHF', totalCost: '5' }, { rate: { code: 'required' } }],
+    [{ day: '0025-01-01' }, { day: { code: 'yearOutOfRange' } }],
+    [{ day: '2205-01-01' }, { day: { code: 'yearOutOfRange' } }],
+  ])('%j is refused beside its field', (typed, problems) => {
+    expect(
+      parseEntryForm({ ...entryToForm(usual), ...charge, quantity: '10', ...typed }, usual)
+        .problems,
+    ).toMatchObject(problems);
+  });
+});

@@ -30,7 +30,7 @@ export function TireSets({ analysis, format }: { analysis: Analysis; format: For
               detail={[
                 isOn && texts.fitted(format.date(use.since)),
                 tires[`${set}Size`],
-                bar && `${format.number(bar, 2, 1)} bar`,
+                bar && `${format.number(bar, 2, 1)}\u00A0bar`,
               ]
                 .filter(Boolean)
                 .join(' · ')}

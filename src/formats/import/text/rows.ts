@@ -21,15 +21,15 @@ function decode(bytes: Uint8Array): string {
 }
 
 function delimiterOf(text: string): string | undefined {
-  const splitRows = DELIMITERS.map((delimiter) => {
+  const splits = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text.slice(0, 50_000), {
       delimiter,
       newline: '\n',
       preview: 200,
     });
-    return data.filter((cells) => cells.length > 1).length;
+    return data.reduce((sum, cells) => sum + Math.min(cells.length - 1, 8), 0);
   });
-  return DELIMITERS.find((_, index) => (splitRows[index] ?? 0) > Math.max(...splitRows) * 0.6);
+  return DELIMITERS.find((_, index) => (splits[index] ?? 0) > Math.max(...splits) * 0.6);
 }
 
 /** The filled rows of a text file, with trimmed cells. */

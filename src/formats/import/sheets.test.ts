@@ -1,0 +1,255 @@
+import fc from 'fast-check';
+import { zipSync } from 'fflate';
+import { APP_EXPORTS } from '@test/appExports';
+import { importFile } from '@test/importing';
+import { anEntry, aVehicle } from '@test/records';
+import { openTestStore } from '@test/store';
+import { workbook } from '@test/workbook';
+import { undoImport } from '@/data/import';
+import { readSnapshot } from '@/data/snapshot';
+import { fraction } from '@/domain/exact';
+import { Refusal } from './refusal';
+
+const linesOf = async (...args: Parameters<typeof importFile>) => (await importFile(...args)).lines;
+const TWO_FILLS = ['2026-03-14 petrol 10500 40.5 72.86 F', '2026-03-28 petrol 11100 30 54 F'];
+
+test.each([
+  ['no header', '2026-03-14,10500,40.5,1.799,72.86\n2026-03-28,11100,30,1.8,54'],
+  [
+    'headers that mean nothing',
+    'A;B;C;D;E\n14.03.26;72,86;1,799;40,5;10.500\n28.03.26;54;1,80;30;11.100',
+  ],
+  [
+    'units in cells',
+    'Date\tOdo\tFuel\tPaid\n3/14/26\t10,500 km\t40.5 l\t€72.86\n3/28/26\t11,100 km\t30 l\t€ 54.00',
+  ],
+  [
+    'pence and no total',
+    'Date,Mileage,Litres,PPL\n14/03/2026,10500,40.5,179.9\n28/03/2026,11100,30,180',
+  ],
+  [
+    'a unit price called Price',
+    'Date,km,Litres,Price\n2026-03-14,10500,40.5,1.799\n2026-03-28,11100,30,1.80',
+  ],
+  ['split dates', 'Tag;Monat;Jahr;km;l;€\n14;März;2026;10500;40,5;72,86\n28;3;26;11100;30;54,-'],
+  [
+    'rows quoted whole',
+    '"Date,Odometer,Litres,Total"\n"2026-03-14,10500,40.5,""72.86"""\n"2026-03-28,11100,30,54"',
+  ],
+  [
+    'a stray quote',
+    'Date,Odometer,Litres,Total,Note\n2026-03-14,10500,40.5,72.86,"open\n2026-03-28,11100,30,54,',
+  ],
+  [
+    'French headers',
+    'Date;Compteur;Quantité;Montant\n14/03/2026;10 500;40,5;72,86\n28/03/2026;11 100;30;54',
+  ],
+])('reads a sheet with %s', async (_, text) => expect(await linesOf(text)).toEqual(TWO_FILLS));
+
+test.each([
+  '14. März 2026',
+  '"Sat, Mar 14th, 2026"',
+  '14-Mar-26',
+  '46095',
+  '20260314',
+  '14-03-2026',
+  '2026/3/14',
+  '3/14/26 12:00:00 PM CST',
+  '14.03.26-12:00',
+  '2026-03-14T12:00:00.000+0100',
+])('reads the date %s', async (date) =>
+  expect(await linesOf(`Date,Litres,Total\n${date},40,72`)).toEqual([
+    '2026-03-14 petrol - 40 72 F',
+  ]),
+);
+
+test('a workbook is read sheet by sheet', async () => {
+  const head = ['Datum', 'km-Stand', 'Liter', 'Betrag'];
+  const read = await importFile(
+    workbook({
+      März: [
+        ['Tankbuch'],
+        head,
+        [new Date('2026-03-14'), 10_500, 40.5, 72.8595],
+        ['Summe', '', 40.5, 72.86],
+      ],
+      Später: [head, [new Date('2026-03-28'), 11_100, 30, 54.001]],
+      Notizen: [['Nichts']],
+    }),
+  );
+  expect([read.lines, read.skipped]).toEqual([
+    TWO_FILLS,
+    [{ sheet: 'März', line: 4, reason: 'sum' }],
+  ]);
+});
+
+test('dates that fit two orders are asked about, unless the odometer tells', async () => {
+  const open = await importFile('Date,Total\n03/04/2026,5\n05/06/2026,6');
+  expect([open.lacks, open.questions.dateOrder?.choices, open.entries]).toEqual([
+    'dateOrder',
+    ['dmy', 'mdy'],
+    [],
+  ]);
+  const told = await linesOf(
+    'Date,Odometer,Total\n01/11/2026,100,5\n02/07/2026,200,5\n03/02/2026,300,5',
+  );
+  expect(told.map((line) => line.slice(0, 10))).toEqual(['2026-01-11', '2026-02-07', '2026-03-02']);
+  expect(await linesOf('Date,Total\n190528,5\n190631,5\n190730,6')).toEqual([
+    '2019-05-28 other - - 5',
+    '2019-07-30 other - - 6',
+  ]);
+});
+
+test('trips are counted back from the latest reading, and match again under another', async () => {
+  const text =
+    'Date,Trip,Litres,Total\n2026-01-01,400,30,50\n2026-01-11,500,35,60\n2026-01-21,450,31,55';
+  const { entries, store } = await importFile(text, { latestReading: 20_000_000 });
+  expect(entries.map(({ odometerKm }) => odometerKm)).toEqual([19_050_000, 19_550_000, 20_000_000]);
+  expect((await importFile(text, {}, store)).entries).toHaveLength(3);
+});
+
+test('a second currency needs a rate, and keeps both amounts', async () => {
+  const text =
+    'Date,Litres,Total,Currency\n2026-01-01,30,50,EUR\n2026-01-05,30,50,EUR\n2026-01-11,35,70,CHF';
+  expect(await importFile(text)).toMatchObject({
+    lacks: 'rate',
+    questions: { currencies: ['CHF'] },
+  });
+  expect((await importFile(text, { rates: { CHF: fraction(105, 100) } })).entries[2]).toMatchObject(
+    { totalCost: 7350, foreignTotal: 7000, foreignCurrency: 'CHF' },
+  );
+});
+
+test('every row is imported or listed with its line', async () => {
+  const { skipped, lines } = await importFile(
+    'Date,Type,Litres,Total,Full,SoC start,SoC end\n2026-01-01,Parking,,2,,,\n2026-01-01,Parking,,2,,,\n\n2026-02-30,,9,9,y,,\n2026-01-02,,lots,9,y,,\n2026-01-03,,9,9,maybe,,\n2026-01-04,,-9,9,y,,\n2026-01-05,,,,,,\n2026-01-06,,9,9,y,,,x\n2026-01-07,Charging,20,6,,20,120',
+  );
+  expect(lines).toHaveLength(2);
+  expect(skipped.map(({ line, reason }) => `${line} ${reason}`)).toEqual([
+    '5 date',
+    '6 number',
+    '7 flag',
+    '8 limit',
+    '9 noValues',
+    '10 extraCells',
+    '11 limit',
+  ]);
+});
+
+test('undoing an import leaves the log as it was', async () => {
+  const store = await openTestStore({ Vehicle: [aVehicle()], Entry: [anEntry({ cost: 9 })] });
+  const before = await readSnapshot(store.db);
+  for (const text of [APP_EXPORTS.spritmonitorCosts, APP_EXPORTS.acar])
+    await undoImport(store, (await importFile(text, { rates: { USD: fraction(1) } }, store)).past!);
+  const after = await readSnapshot(store.db);
+  expect([after.Entry, after.Vehicle]).toEqual([
+    before.Entry,
+    [{ ...before.Vehicle[0], updatedAt: expect.any(Number) }],
+  ]);
+});
+
+test('past a limit the file is refused, also when it is zipped', async () => {
+  const rows = (count: number) => `Date,Total\n${'2026-01-01,1\n'.repeat(count)}`;
+  await expect(importFile(rows(250_001))).rejects.toMatchObject({ reason: 'tooManyRows' });
+  await expect(
+    importFile(zipSync({ 'log.csv': new Uint8Array(50_000_001) }, { level: 1 })),
+  ).rejects.toMatchObject({ reason: 'tooLarge' });
+});
+
+test('a log gives the same entries in any dialect', async () => {
+  const fill = fc.record({
+    trip: fc.integer({ min: 300, max: 900 }),
+    amount: fc.integer({ min: 1500, max: 6000 }),
+    cents: fc.integer({ min: 3000, max: 150_000 }),
+    isFull: fc.boolean(),
+    note: fc.constantFrom('', 'Süd; "Ost", 5 €', 'zwei\nZeilen'),
+  });
+  const dialect = fc.record({
+    delimiter: fc.constantFrom(',', ';', '\t', '|'),
+    lineEnd: fc.constantFrom('\n', '\r\n', '\r'),
+    locale: fc.constantFrom('de', 'en', 'fr', 'de-CH'),
+    date: fc.constantFrom('Y-M-D', 'D.M.Y', 'M/D/Y', 'D/M/Y', 'D-M-Y'),
+    flags: fc.constantFrom(['no', 'yes'], ['nein', 'Ja'], ['', 'x'], ['FALSE', 'TRUE']),
+    headers: fc.constantFrom(
+      'Date Odometer Litres Total Full Note',
+      'DATUM KM-STAND MENGE KOSTEN VOLL BEMERKUNG',
+    ),
+    order: fc.shuffledSubarray([0, 1, 2, 3, 4, 5], { minLength: 6 }),
+    title: fc.constantFrom('', 'My car, 2026\n\n'),
+    encoding: fc.constantFrom<BufferEncoding>('utf8', 'utf16le'),
+    isNewestFirst: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fill, { minLength: 2, maxLength: 12 }),
+      dialect,
+      async (drawn, how) => {
+        let km = 9000;
+        const log = drawn.map((one, index) => ({
+          ...one,
+          isFull: one.isFull || index === 0,
+          km: (km += one.trip),
+          day: String(13 + index),
+        }));
+        const number = (value: number, decimals: number) =>
+          value.toLocaleString(how.locale, { minimumFractionDigits: decimals });
+        const rows = log.map(({ day, km: reading, amount, cents, isFull, note }) => [
+          how.date.replace('Y', '2026').replace('M', '03').replace('D', day),
+          number(reading, 0),
+          number(amount / 100, 2),
+          number(cents / 100, 2),
+          how.flags[Number(isFull)]!,
+          note,
+        ]);
+        const quoted = (cell: string) =>
+          /["\n]/.test(cell) || cell.includes(how.delimiter)
+            ? `"${cell.replaceAll('"', '""')}"`
+            : cell;
+        const table = [how.headers.split(' '), ...(how.isNewestFirst ? rows.reverse() : rows)].map(
+          (cells) => how.order.map((column) => quoted(cells[column]!)).join(how.delimiter),
+        );
+        const { entries } = await importFile(
+          Buffer.from(
+            `\uFEFF${how.title}${table.join('\n')}`.replaceAll('\n', how.lineEnd),
+            how.encoding,
+          ),
+        );
+        expect(entries).toMatchObject(
+          log.map(({ day, km: reading, amount, cents, isFull, note }) => ({
+            dateTime: Date.parse(`2026-03-${day}T11:00Z`),
+            odometerKm: reading * 1000,
+            quantity: amount * 10,
+            totalCost: cents,
+            fullFill: isFull,
+            note: note || null,
+          })),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 150 },
+  );
+});
+
+test('a damaged file is read or refused, and never throws anything else', async () => {
+  const files = [
+    ...Object.values(APP_EXPORTS).map((text) => Buffer.from(text)),
+    workbook({
+      Log: [
+        ['Date', 'Total'],
+        [new Date(0), 5],
+      ],
+    }),
+  ];
+  const damage = fc.array(
+    fc.tuple(fc.nat(), fc.oneof(fc.nat(255), fc.constantFrom(10, 34, 44, 45, 57, 59))),
+    { maxLength: 12 },
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...files), damage, fc.nat(200), async (file, changes, cut) => {
+      const bytes = Uint8Array.from(file).slice(0, Math.max(1, file.length - cut));
+      for (const [at, byte] of changes) bytes[at % bytes.length] = byte;
+      await importFile(bytes).catch((error) => expect(error).toBeInstanceOf(Refusal));
+    }),
+    { seed: 2, numRuns: 400 },
+  );
+});
