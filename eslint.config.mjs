@@ -26,7 +26,7 @@ const featureZones = readdirSync(new URL('src/features', import.meta.url)).map((
   except: [`./${feature}`],
 }));
 
-const tests = ['**/*.test.ts', '**/*.test.tsx', 'test/**', 'e2e/**', '__mocks__/**'];
+const tests = ['**/*.test.ts', '**/*.test.tsx', 'test/**', 'e2e/**', 'bench/**', '__mocks__/**'];
 const reactAndNative = ['react', 'react-native*', 'expo*', '@react-*/*', '@op-engineering/*'];
 const missingInHermes = [
   'PluralRules',
@@ -89,6 +89,14 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXText[value=/\\S|^ +$/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+          message: 'Texts come from src/i18n, and a phone crashes on a space outside <Text>.',
+        },
+      ],
       'no-restricted-globals': ['error', 'crypto', 'XMLHttpRequest', 'WebSocket'],
       'no-restricted-properties': [
         'error',

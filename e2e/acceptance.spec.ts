@@ -159,6 +159,7 @@ async function openWithFiles(app: App): Promise<void> {
   await app.pickFile('Gallery', 'car.jpg', await photo(app.page, 300, 200), 'image/jpeg');
   await expect(app.control('Photo 1')).toBeVisible();
   await app.press('Save');
+  await expect(app.control('Delete vehicle: Golf')).toBeVisible();
   await expect(app.page.locator('img').filter({ visible: true })).toHaveCount(1);
 }
 

@@ -23,7 +23,7 @@ test('after one visit under a sub-path, everything works with the server off', a
 }, info) => {
   const { address, stop } = await host(info.outputPath('site'));
   await page.goto(address);
-  await page.waitForFunction('navigator.serviceWorker.controller');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   stop();
 
   await page.goto(`${address}?screen=VehicleEditor`);
@@ -53,7 +53,7 @@ test('an update waits for the owner, and keeps the data and an open form', async
   const { address, stop } = await host(info.outputPath('site'));
   await page.goto(address);
   await app.press('Look around with example data');
-  await page.waitForFunction('navigator.serviceWorker.controller');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await app.press('Fill up');
   await app.fill({ Total: '77' });
 

@@ -121,7 +121,7 @@ test('tyres and the mileage budget show where the owner stands', async ({ app, p
   });
   await app.press('Save');
   await expect(page.getByTestId('budget')).toContainText(
-    /1,100\skm of 20,000\skm251\skm over.*5,834\skm too many.*€583\.4/,
+    /1,100\skm of 20,000\skm251\skm over.*5,834\skm too many.*€583\.40/,
   );
 });
 

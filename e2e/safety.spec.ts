@@ -26,6 +26,7 @@ test('a draft survives with its receipt, and a double tap stores one entry', asy
   await expect(app.field('Total')).toHaveValue('55');
   await page.goto('./');
   await app.press(/Continue your unsaved entry/);
+  await expect(app.field('Total')).toHaveValue('55');
   await app.press('Back');
   await app.press('Keep editing');
   await app.control('Save').dblclick();

@@ -22,7 +22,7 @@ import { summarise } from '@/domain/figures/summary';
 import { parseNumber } from '@/domain/numberText';
 import { regionalSettings } from '@/domain/settings';
 import { clockOf, dayOf } from '@/domain/time';
-import { DISTANCE_UNITS, storeDistance, VOLUME_UNITS } from '@/domain/units';
+import { DISTANCE_UNITS, VOLUME_UNITS } from '@/domain/units';
 import type { Vehicle } from '@/domain/vehicle';
 import { readImportFile } from '@/formats/import/readFile';
 import { checkSize, Refusal } from '@/formats/import/refusal';
@@ -138,7 +138,7 @@ async function inspect(): Promise<object> {
     distanceUnit,
     volumeUnit: oneOf(VOLUME_UNITS, options.volume, 'volume'),
     dateOrder: oneOf(DATE_ORDERS, options.dates, 'dates'),
-    latestReading: odometer && storeDistance(odometer, distanceUnit ?? 'km'),
+    latestReading: odometer,
     rates: Object.fromEntries(
       (options.rate ?? []).map((pair) => [
         pair.slice(0, 3).toUpperCase(),

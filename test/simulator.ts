@@ -55,7 +55,8 @@ export function simulate(habits: Habits): Simulation {
       litresPerKm: LITRES_PER_KM * effort * (1 + 0.08 * winter),
       kWhPerKm: KWH_PER_KM * effort * (1 + 0.18 * winter),
     });
-    if (plugsIn) drive.chargeAtHome();
+    // It is plugged in at both ends, so that the charges span the drive that the truth covers.
+    if (plugsIn || day < 7 || day >= days - 7) drive.chargeAtHome();
     if (random.chance(0.03)) drive.pay({ type: 'parking', cost: 2 + random.below(8) });
     if (day % 365 === 10) drive.pay({ type: 'insurance', cost: 480 });
     if (day % 365 === 120) drive.pay({ type: 'service', cost: 310, km: Math.round(drive.km) });

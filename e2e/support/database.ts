@@ -6,7 +6,7 @@ export async function watchDatabase(context: BrowserContext): Promise<void> {
   await context.addInitScript(`{
     const post = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (message) {
-      if (message?.type === 'exec') self.sqliteWorker = { worker: this, dbId: message.payload.dbId };
+      if (message?.type === 'exec') self.sqliteWorker = { worker: this, dbId: message.payload.dbId, postedAt: performance.now() };
       post.apply(this, arguments);
     };
   }`);

@@ -45,8 +45,11 @@ async function post(trx: Db, now: number): Promise<number> {
 }
 
 /** Returns how many it posted. */
-export function postInstalments({ db, now }: Store): Promise<number> {
-  return db.transaction().execute((trx) => post(trx, now()));
+export async function postInstalments({ db, now }: Store): Promise<number> {
+  // Most starts have nothing to post, and must not fail on a full disk.
+  const isIdle =
+    (await missingInstalments(db, now())).length === 0 && !(await catchUpNeedsConsent.read(db));
+  return isIdle ? 0 : db.transaction().execute((trx) => post(trx, now()));
 }
 
 /** The owner's answer after a restore. Declined instalments count as deleted. */

@@ -40,6 +40,11 @@ export function useRead<Data>(
 export const WHOLE_LOG = 'wholeLog';
 export const PAINT_MS = 60;
 
+/** Unlike `query.isStatic()`, this also holds for one that has not answered yet, and may never. */
+function isReadOnce({ observers }: Query): boolean {
+  return observers.some(({ options }) => options.staleTime === 'static');
+}
+
 export type Write = <Result>(
   operation: (store: Store) => Promise<Result>,
   options?: { leavesLog: true },
@@ -61,7 +66,7 @@ export function useWrite(): Write {
         await client.invalidateQueries({ ...wholeLogs, refetchType: 'none' });
       }
       const quickReads = {
-        predicate: (query: Query) => query.queryKey[0] !== WHOLE_LOG && !query.isStatic(),
+        predicate: (query: Query) => query.queryKey[0] !== WHOLE_LOG && !isReadOnce(query),
       };
       // A first read that began before the write would otherwise be taken for fresh.
       await client.cancelQueries(quickReads);

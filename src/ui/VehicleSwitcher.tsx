@@ -11,6 +11,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { ChoiceSheet } from './Select';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -43,7 +44,7 @@ export function VehicleSwitcher({
         onPress={() => setOpen(true)}
         style={styles.title}
       >
-        <Text variant="title" numberOfLines={1}>
+        <Text variant="title" numberOfLines={useTextScale() > 1 ? undefined : 1}>
           {name}
         </Text>
         <Icon glyph={ChevronDown} color="accent" />

@@ -38,7 +38,11 @@ test('2. Fuel total', async () => {
   await type('Unit price', '1,80');
   expect(screen.getByLabelText('Total')).toHaveDisplayValue('72.00');
   await press('Save');
-  await waitFor(() => expect(screen.getAllByTestId('entry-row')[0]).toHaveTextContent(/€72\.00/));
+  const row = await screen.findByRole('button', { name: /40\sl.*€72\.00/ });
+  // The list recycles its rows, so only the cell around one tells its place. The month comes first.
+  let cell = row.parent!;
+  while (cell.props.index === undefined) cell = cell.parent!;
+  expect(cell.props.index).toBe(1);
 });
 
 test('3. Consumption', async () => {

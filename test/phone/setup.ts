@@ -1,4 +1,6 @@
 import { configure } from '@testing-library/react-native';
+// The fakes reset themselves before each test, so they must be loaded before the first.
+import './device';
 
 jest.mock(
   'react-native-safe-area-context',

@@ -46,7 +46,7 @@ export function budgetStanding(
       projectedExcess === null || price === null
         ? null
         : Math.round(
-            (Math.max(0, projectedExcess) / SCALE.distance) *
+            Math.round(Math.max(0, projectedExcess) / SCALE.distance) *
               (price / SCALE.unitPrice) *
               SCALE.money,
           ),

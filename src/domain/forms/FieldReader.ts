@@ -99,9 +99,13 @@ export class FieldReader<Name extends string> {
     return value && round(value, SCALE.money);
   }
 
-  metres(name: Name, unit: DistanceUnit): number | null {
+  distance(name: Name, unit: DistanceUnit): Exact | null {
     const most = LIMITS.distance / SCALE.distance / approximate(UNIT_SIZE[unit]);
-    const value = this.number(name, { whenBothFit: 'thousands', most });
+    return this.number(name, { whenBothFit: 'thousands', most });
+  }
+
+  metres(name: Name, unit: DistanceUnit): number | null {
+    const value = this.distance(name, unit);
     return value && storeDistance(value, unit);
   }
 

@@ -79,7 +79,7 @@ export function OpenQuestions({ plan, choices, onChoose }: Props): ReactNode {
           unit={plan.distanceUnit}
           suggested={format.field.distance(latestReading, plan.distanceUnit)}
           {...bind('latest', (read) => ({
-            latestReading: read.metres('text', plan.distanceUnit) ?? undefined,
+            latestReading: read.distance('text', plan.distanceUnit) ?? undefined,
           }))}
         />
       )}

@@ -67,7 +67,6 @@ export function Spending({
   if (periods.length === 0) return <Text color="muted">{texts.emptyRange}</Text>;
   return (
     <>
-      {' '}
       <Row>
         <Stack grow>
           <Segmented

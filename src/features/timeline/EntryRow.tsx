@@ -14,8 +14,11 @@ import { Icon } from '@/ui/Icon';
 import { Row, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
+import { useTextScale } from '@/ui/textScale';
 import { Touchable } from '@/ui/Touchable';
 import type { Remark } from './remarks';
+
+const LINES_IN_LARGE_TEXT = 4;
 
 interface Props {
   entry: Entry;
@@ -36,6 +39,7 @@ export const EntryRow = memo(function EntryRow({
   const texts = entryTexts[format.locale.language];
   const terms = termTexts[format.locale.language];
   const navigation = useNavigate();
+  const isLargeText = useTextScale() > 1.3;
   const { type, unit, quantity, odometerKm, totalCost } = entry;
   const title = [
     entry.fuelType === 'adblue' ? terms.energy.adblue : terms.entryType[type],
@@ -70,7 +74,7 @@ export const EntryRow = memo(function EntryRow({
       )}
       <EntryIcon type={type} />
       <Stack grow>
-        <Row spread>
+        <Row spread wrap={isLargeText} style={styles.line}>
           <Text>{title.filter(Boolean).join(' · ')}</Text>
           {type !== 'reading' && (
             <Text bold style={styles.figure}>
@@ -78,8 +82,12 @@ export const EntryRow = memo(function EntryRow({
             </Text>
           )}
         </Row>
-        <Row spread>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+        <Row spread wrap={isLargeText} style={styles.line}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={isLargeText ? LINES_IN_LARGE_TEXT : 1}
+          >
             {details.filter(Boolean).join(' · ')}
           </Text>
           {remark !== undefined && (
@@ -107,5 +115,6 @@ const styles = StyleSheet.create({
     marginBottom: space.xs,
     borderRadius: radius.m,
   },
+  line: { rowGap: 0 },
   figure: { flexShrink: 0 },
 });

@@ -17,7 +17,7 @@ import {
 import { DRIVING_FUELS, POWERTRAINS } from '@/domain/vehicle';
 
 const maybe = <Value>(schema: z.ZodMiniType<Value>): z.ZodMiniType<Value | null> =>
-  z._default(z.nullable(schema), null) as z.ZodMiniType<Value | null>;
+  z._default(z.nullable(schema), null);
 const between = (least: number, most: number): z.ZodMiniType<number> =>
   z.int().check(z.gte(least), z.lte(most));
 

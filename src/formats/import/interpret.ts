@@ -2,7 +2,13 @@ import { isFill } from '@/domain/entry';
 import { type Exact, fraction, round, SCALE, times } from '@/domain/exact';
 import { importKeyOf } from '@/domain/importDuplicates';
 import { mapPaced, type Pace } from '@/domain/pacer';
-import { DISTANCE_UNITS, type DistanceUnit, VOLUME_UNITS, type VolumeUnit } from '@/domain/units';
+import {
+  DISTANCE_UNITS,
+  type DistanceUnit,
+  storeDistance,
+  VOLUME_UNITS,
+  type VolumeUnit,
+} from '@/domain/units';
 import type { ImportFile } from './readFile';
 import { type ReadPart, readPart } from './readPart';
 import { distanceUnitOf, quantityUnitOf, type RowEntry, rowEntry } from './rowEntry';
@@ -16,8 +22,8 @@ export interface Answers {
   distanceUnit?: DistanceUnit;
   volumeUnit?: VolumeUnit;
   dateOrder?: DateOrder;
-  /** Metres. */
-  latestReading?: number;
+  /** In the file's distance unit, so that it follows a later answer about that. */
+  latestReading?: Exact;
   /** The log's currency per unit of each other one. */
   rates?: Record<string, Exact | undefined>;
 }
@@ -247,7 +253,8 @@ export async function interpret(
     );
   }
   for (const own of trips.values()) {
-    const latest = countBack(own, trips.size === 1 ? answers.latestReading : undefined);
+    const answered = trips.size === 1 ? answers.latestReading : undefined;
+    const latest = countBack(own, answered && storeDistance(answered, distanceUnit));
     if (trips.size === 1) questions.latestReading = latest;
   }
   const { currency, currencies } = convertCurrencies(rows, answers, usual);

@@ -5,10 +5,10 @@ import { importFile } from '@test/importing';
 import { anEntry, aVehicle } from '@test/records';
 import { openTestStore } from '@test/store';
 import { workbook } from '@test/workbook';
-import { undoImport } from '@/data/import';
-import { readSnapshot } from '@/data/snapshot';
+import { undoImport } from './import';
+import { readSnapshot } from './snapshot';
 import { fraction } from '@/domain/exact';
-import { Refusal } from './refusal';
+import { Refusal } from '@/formats/import/refusal';
 
 const linesOf = async (...args: Parameters<typeof importFile>) => (await importFile(...args)).lines;
 const TWO_FILLS = ['2026-03-14 petrol 10500 40.5 72.86 F', '2026-03-28 petrol 11100 30 54 F'];
@@ -103,7 +103,7 @@ test('dates that fit two orders are asked about, unless the odometer tells', asy
 test('trips are counted back from the latest reading, and match again under another', async () => {
   const text =
     'Date,Trip,Litres,Total\n2026-01-01,400,30,50\n2026-01-11,500,35,60\n2026-01-21,450,31,55';
-  const { entries, store } = await importFile(text, { latestReading: 20_000_000 });
+  const { entries, store } = await importFile(text, { latestReading: fraction(20_000) });
   expect(entries.map(({ odometerKm }) => odometerKm)).toEqual([19_050_000, 19_550_000, 20_000_000]);
   expect((await importFile(text, {}, store)).entries).toHaveLength(3);
 });
