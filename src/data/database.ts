@@ -33,7 +33,11 @@ export function createDb(native: Connection): Db {
     await connection.executeQuery(CompiledQuery.raw(sql));
   };
   const driver: Driver = {
-    init: () => run('pragma foreign_keys = on'),
+    async init() {
+      await run('pragma foreign_keys = on');
+      // No other connection exists, so SQLite need not check the file before each statement.
+      await run('pragma locking_mode = exclusive');
+    },
     acquireConnection: () => Promise.resolve(connection),
     releaseConnection: () => Promise.resolve(),
     destroy: () => Promise.resolve(),
@@ -50,4 +54,13 @@ export function createDb(native: Connection): Db {
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
+}
+
+/**
+ * Resolves once a query has had the time to reach SQLite, which works on a thread of its own.
+ * The caller can then prepare its next step, and must still await the query.
+ */
+export function started(query: Promise<unknown>): Promise<void> {
+  query.catch(() => undefined);
+  return new Promise((resume) => setTimeout(resume));
 }

@@ -1,8 +1,7 @@
 import type { Attachment } from '@/domain/attachment';
 import { emissionOf } from '@/domain/emissions';
 import type { Neighbours } from '@/domain/entryWarnings';
-import type { Entry, Receipt } from '@/domain/entry';
-import { isFill } from '@/domain/entry';
+import { type Entry, isFill, type Receipt } from '@/domain/entry';
 import type { Db } from './database';
 import { dropDrafts } from './drafts';
 import { deleteRecords, listOf, saveRecords } from './records';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { LogEntry } from '@/domain/entry';
 import { analyseLog, type Analysis } from '@/domain/figures/analysis';
 import type { Vehicle } from '@/domain/vehicle';
-import type { Db } from './database';
+import { type Db, started } from './database';
 
 type Flag = 0 | 1;
 // prettier-ignore
@@ -52,16 +52,41 @@ function unpack(row: Packed): LogEntry {
   };
 }
 
-/** A vehicle's whole log. It comes as one JSON text, many times quicker than row by row. */
-export async function readLog(db: Db, vehicleId: string): Promise<LogEntry[]> {
-  const { packed } = await db
-    .selectFrom('Entry')
-    .select(sql<string>`json_group_array(${PACKED})`.as('packed'))
-    .where('vehicleId', '=', vehicleId)
-    .executeTakeFirstOrThrow();
-  return (JSON.parse(packed) as Packed[]).map(unpack);
+const PAGE_ROWS = 4000;
+
+/**
+ * A vehicle's whole log. It comes in pages, so that other reads and the owner's input get their
+ * turn, and each page as one JSON text, which is many times quicker than row by row.
+ */
+async function readLog(db: Db, vehicleId: string, signal?: AbortSignal): Promise<LogEntry[]> {
+  const own = db.selectFrom('Entry').where('vehicleId', '=', vehicleId);
+  const readPage = (after: number): Promise<{ packed: string; last: number | null }> => {
+    const later = own.where('dateTime', '>', after);
+    const end = later.select('dateTime').orderBy('dateTime').limit(1).offset(PAGE_ROWS);
+    return later
+      .where('dateTime', '<=', sql<number>`coalesce(${end}, ${Number.MAX_SAFE_INTEGER})`)
+      .select([
+        sql<string>`json_group_array(${PACKED})`.as('packed'),
+        sql<number | null>`${end}`.as('last'),
+      ])
+      .executeTakeFirstOrThrow();
+  };
+  const log: LogEntry[] = [];
+  for (let next = readPage(Number.MIN_SAFE_INTEGER); ;) {
+    const { packed, last } = await next;
+    if (signal?.aborted) throw new Error('The log has changed.');
+    // SQLite reads the next page while this one is unpacked.
+    if (last !== null) await started((next = readPage(last)));
+    for (const row of JSON.parse(packed) as Packed[]) log.push(unpack(row));
+    if (last === null) return log;
+  }
 }
 
-export async function readAnalysis(db: Db, vehicle: Vehicle): Promise<Analysis> {
-  return analyseLog(vehicle, await readLog(db, vehicle.id));
+/** A write between two pages must abort `signal`. */
+export async function readAnalysis(
+  db: Db,
+  vehicle: Vehicle,
+  signal?: AbortSignal,
+): Promise<Analysis> {
+  return analyseLog(vehicle, await readLog(db, vehicle.id, signal));
 }

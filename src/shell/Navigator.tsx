@@ -6,41 +6,34 @@ import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { useTexts } from '@/i18n/context';
 import { commonTexts } from '@/i18n/texts/common';
 import { termTexts } from '@/i18n/texts/terms';
-import type { Load, SlotProps } from '@/state/feature';
 import { type RouteList, useNavigate } from '@/state/routes';
 import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
 import { useColors, useScheme } from '@/ui/theme';
 import { browserLinking } from './addresses';
-import { Background } from './Background';
 import { CrashGuard } from './CrashGuard';
-import { features } from './features';
-import { lazyScreen } from './lazyScreen';
+import { AfterStart, BackgroundJobs, laterScreen } from './later';
 import { Notices } from './Notices';
 import { Failure } from './StartScreens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RouteList>();
 
-const declared = (kind: 'screens' | 'vehicleScreens'): [keyof RouteList, Load<SlotProps>][] =>
-  features.flatMap(
-    (feature) => Object.entries(feature[kind] ?? {}) as [keyof RouteList, Load<SlotProps>][],
-  );
+// prettier-ignore
+const BEFORE_ANY_VEHICLE = [
+  'VehicleList', 'VehicleEditor', 'Tariffs', 'TariffEditor', 'FuelFactors', 'Import', 'Backup',
+  'Restore', 'About',
+] as const;
+// prettier-ignore
+const OF_A_VEHICLE = [
+  'EntryEditor', 'Working', 'Trends', 'Power', 'Compare', 'Report', 'ChargingStatement',
+  'LogCheck', 'ReminderEditor', 'RecurringEditor', 'BudgetEditor', 'CsvExport',
+] as const;
 
-function screensOf(kind: 'screens' | 'vehicleScreens'): ReactNode[] {
-  return declared(kind).map(([name, load]) => {
-    const Content = lazyScreen(load);
-    const notices = <Notices slot={name} />;
-    const WithNotices = (props: object): ReactNode => <Content {...props} notices={notices} />;
-    return <Stack.Screen key={name} name={name} component={WithNotices} />;
-  });
-}
-
-const screens = screensOf('screens');
-const vehicleScreens = screensOf('vehicleScreens');
-const names: string[] = [...declared('screens'), ...declared('vehicleScreens')].map(
-  ([name]) => name,
+const [screens, vehicleScreens] = [BEFORE_ANY_VEHICLE, OF_A_VEHICLE].map((group) =>
+  group.map((name) => <Stack.Screen key={name} name={name} component={laterScreen(name)} />),
 );
+const names: string[] = [...BEFORE_ANY_VEHICLE, ...OF_A_VEHICLE];
 const linking = Platform.OS === 'web' ? browserLinking((name) => names.includes(name)) : undefined;
 
 function Home(): ReactNode {
@@ -95,7 +88,9 @@ export function Navigator(): ReactNode {
         {screens}
         {active && vehicleScreens}
       </Stack.Navigator>
-      <Background />
+      <AfterStart>
+        <BackgroundJobs />
+      </AfterStart>
     </NavigationContainer>
   );
 }

@@ -5,45 +5,33 @@ import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDueCount } from '@/features/reminders/useDues';
+import { TimelineScreen } from '@/features/timeline/TimelineScreen';
 import { useTexts } from '@/i18n/context';
 import { termTexts } from '@/i18n/texts/terms';
 import type { TabRoutes } from '@/state/routes';
 import { CountBadge } from '@/ui/CountBadge';
 import { type Glyph, Icon } from '@/ui/Icon';
 import { useColors, useIsWide } from '@/ui/theme';
-import { features } from './features';
-import { lazyScreen } from './lazyScreen';
+import { AfterStart, laterScreen } from './later';
 import { Notices } from './Notices';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const BAR_HEIGHT = 56;
 const SIDEBAR_WIDTH = 232;
 
-const GLYPHS: [keyof TabRoutes, Glyph][] = [
-  ['Timeline', List],
-  ['Statistics', ChartColumn],
-  ['Reminders', Bell],
-  ['Settings', Settings],
+const timelineNotices = <Notices slot="Timeline" />;
+const TABS: [keyof TabRoutes, Glyph, ComponentType][] = [
+  ['Timeline', List, () => <TimelineScreen notices={timelineNotices} />],
+  ['Statistics', ChartColumn, laterScreen('Statistics')],
+  ['Reminders', Bell, laterScreen('Reminders')],
+  ['Settings', Settings, laterScreen('Settings')],
 ];
 
 /** Counts by itself, so that a new count draws the badge and not the tabs. */
-function badgeOf(useCount: (() => number) | undefined): ComponentType | undefined {
-  if (!useCount) return undefined;
-  return function Badge() {
-    return <CountBadge count={useCount()} />;
-  };
+function DueBadge(): ReactNode {
+  return <CountBadge count={useDueCount()} />;
 }
-
-const tabs = GLYPHS.flatMap(([name, glyph]) =>
-  features.flatMap((feature) => {
-    const load = feature.tabs?.[name];
-    if (!load) return [];
-    const Content = lazyScreen(load);
-    const notices = <Notices slot={name} />;
-    const TabScreen = (): ReactNode => <Content notices={notices} />;
-    return { name, glyph, component: TabScreen, Badge: badgeOf(feature.badges?.[name]) };
-  }),
-);
 
 export function Tabs(): ReactNode {
   const { tab } = useTexts(termTexts);
@@ -67,7 +55,7 @@ export function Tabs(): ReactNode {
         tabBarStyle: isWide ? { minWidth: SIDEBAR_WIDTH } : { height: BAR_HEIGHT + bottom },
       }}
     >
-      {tabs.map(({ name, glyph, component, Badge }) => (
+      {TABS.map(([name, glyph, component]) => (
         <Tab.Screen
           key={name}
           name={name}
@@ -78,7 +66,11 @@ export function Tabs(): ReactNode {
             tabBarIcon: ({ focused }) => (
               <>
                 <Icon glyph={glyph} color={focused ? 'accent' : 'muted'} />
-                {Badge && <Badge />}
+                {name === 'Reminders' && (
+                  <AfterStart>
+                    <DueBadge />
+                  </AfterStart>
+                )}
               </>
             ),
           }}

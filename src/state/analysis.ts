@@ -9,7 +9,7 @@ import { useRead, useStore, WHOLE_LOG } from './store';
 
 interface AnalysisQuery {
   queryKey: unknown[];
-  queryFn: () => Promise<Analysis>;
+  queryFn: (context: { signal: AbortSignal }) => Promise<Analysis>;
   structuralSharing: false;
 }
 
@@ -17,7 +17,7 @@ interface AnalysisQuery {
 export function analysisQuery({ db }: Store, vehicle: Vehicle): AnalysisQuery {
   return {
     queryKey: [WHOLE_LOG, vehicle.id, vehicle.updatedAt],
-    queryFn: () => readAnalysis(db, vehicle),
+    queryFn: ({ signal }) => readAnalysis(db, vehicle, signal),
     structuralSharing: false,
   };
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -51,4 +52,9 @@ export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Route
 
 export function useNavigate(): NativeStackNavigationProp<RouteList> {
   return useNavigation<NativeStackNavigationProp<RouteList>>();
+}
+
+/** The lines that other features add to a screen. The shell passes them in. */
+export interface SlotProps {
+  notices: ReactNode;
 }

@@ -1,6 +1,5 @@
 import type { Attachment } from '../attachment';
-import type { Entry, EntryType, FuelType, TireSet } from '../entry';
-import { unitOf } from '../entry';
+import { type Entry, type EntryType, type FuelType, type TireSet, unitOf } from '../entry';
 import type { Tariff } from '../tariff';
 import type { StoredUnit, Units } from '../units';
 import type { Vehicle } from '../vehicle';

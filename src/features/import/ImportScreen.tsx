@@ -1,16 +1,17 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { listImports } from '@/data/import';
 import { pacer } from '@/domain/pacer';
 import { localTimeAt } from '@/domain/time';
 import { type ImportFile, readImportFile } from '@/formats/import/readFile';
 import { checkSize, Refusal } from '@/formats/import/refusal';
+import { prepareDecoding } from '@/formats/import/text/encoding';
 import { useFormat, useTexts } from '@/i18n/context';
 import { importTexts } from '@/i18n/texts/import';
 import { termTexts } from '@/i18n/texts/terms';
 import { pickDocument } from '@/platform/documents';
 import { release } from '@/platform/localFiles';
-import type { SlotProps } from '@/state/feature';
+import type { SlotProps } from '@/state/routes';
 import { useRead } from '@/state/store';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -33,6 +34,9 @@ export function ImportScreen({ notices }: SlotProps): ReactNode {
   const [progress, setProgress] = useState<number | null>(null);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [stored, setStored] = useState<Stored | null>(null);
+
+  // If it fails, reading the file fails too and says so.
+  useEffect(() => void prepareDecoding().catch(() => undefined), []);
 
   const pick = async (): Promise<void> => {
     const document = await pickDocument();

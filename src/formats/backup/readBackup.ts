@@ -9,7 +9,7 @@ import {
 } from '@/domain/records';
 import { BACKUP_FORMAT, BACKUP_VERSION, Checksum, fromBackupRow } from './layout';
 import { BACKUP_LIMITS, BackupRefusal } from './refusal';
-import { FILE_SCHEMA, ROW_SCHEMAS } from './schemas';
+import type * as Schemas from './schemas';
 
 export interface BackupFile {
   size: number;
@@ -40,6 +40,8 @@ class Collector {
   private rowCount = 0;
   private readonly checksum = new Checksum();
 
+  constructor(private readonly schemas: typeof Schemas) {}
+
   take(place: string, value: unknown): void {
     this.isOurs ||= place === 'format' && value === BACKUP_FORMAT;
     if (!this.isOurs) throw new BackupRefusal('foreign');
@@ -49,9 +51,11 @@ class Collector {
     const table = OWN_TABLES.find((name) => name === place);
     if (table) {
       if (++this.rowCount > BACKUP_LIMITS.rows) throw new BackupRefusal('tooManyRows');
-      (this.backup.rows[table] as object[]).push(ROW_SCHEMAS[table].parse(fromBackupRow(value)));
+      (this.backup.rows[table] as object[]).push(
+        this.schemas.ROW_SCHEMAS[table].parse(fromBackupRow(value)),
+      );
     } else if (place === 'files') {
-      const file = FILE_SCHEMA.parse(value);
+      const file = this.schemas.FILE_SCHEMA.parse(value);
       this.backup.fileNames.add(file.name);
       this.files.push(file);
     } else if (place === 'version' && Number(value) > BACKUP_VERSION) {
@@ -68,7 +72,8 @@ export async function readBackup(
   { onProgress, onFile }: Listeners = {},
 ): Promise<Backup> {
   if (file.size > BACKUP_LIMITS.gigabytes * 1e9) throw new BackupRefusal('tooLarge');
-  const collector = new Collector();
+  // Loaded only now, since zod is large.
+  const collector = new Collector(await import('./schemas'));
   const parser = new JSONParser({ paths: PATHS, keepStack: false, stringBufferSize: CHUNK_BYTES });
   let [depth, bytesSinceValue] = [0, 0];
   parser.onToken = ({ token }) => {

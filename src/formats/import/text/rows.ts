@@ -1,24 +1,15 @@
-import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import type { Pace } from '@/domain/pacer';
 import { BACKUP_FORMAT } from '../../backup/layout';
 import { MOST_ROWS, Refusal } from '../refusal';
 import type { Row } from '../source';
+import { decodeText } from './encoding';
 
-const ENCODINGS = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1252'];
 /** The comma comes last, since it also marks decimals. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const ROWS_AT_ONCE = 4000;
 /** Headers, titles and lists of categories come on top of the data rows. */
 const SPARE_ROWS = 1000;
-
-function decode(bytes: Uint8Array): string {
-  const encoding = detect(bytes, { detectEncodings: ENCODINGS })
-    .encoding?.replace(/-sig$/i, '')
-    .replace(/^ascii$/i, 'utf-8');
-  const label = /^utf-16$/i.test(encoding ?? '') && bytes[0] === 0xfe ? 'utf-16be' : encoding;
-  return new TextDecoder(label ?? 'utf-8').decode(bytes).replace(/\r\n?/g, '\n');
-}
 
 function delimiterOf(text: string): string | undefined {
   const splits = DELIMITERS.map((delimiter) => {
@@ -34,7 +25,7 @@ function delimiterOf(text: string): string | undefined {
 
 /** The filled rows of a text file, with trimmed cells. */
 export async function textRows(bytes: Uint8Array, pace: Pace): Promise<Row[]> {
-  const text = decode(bytes);
+  const text = (await decodeText(bytes)).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Refusal('notText');
   if (text.slice(0, 80).includes(`"${BACKUP_FORMAT}"`)) throw new Refusal('backup');
   const delimiter = delimiterOf(text);

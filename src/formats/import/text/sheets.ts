@@ -1,4 +1,5 @@
 import { type Unzipped, unzipSync, zipSync } from 'fflate';
+import readWorkbook from 'read-excel-file/universal';
 import type { Pace } from '@/domain/pacer';
 import { checkSize, Refusal } from '../refusal';
 import type { Row } from '../source';
@@ -47,7 +48,6 @@ function cellText(value: unknown): string {
 }
 
 async function workbookSheets(members: Unzipped): Promise<Sheet[]> {
-  const { default: readWorkbook } = await import('read-excel-file/universal');
   // Stored without compression, or the library would start workers, which phones lack.
   const stored = zipSync(members, { level: 0 }).slice().buffer;
   const sheets = await readWorkbook(stored).catch(() => Promise.reject(new Refusal('damaged')));

@@ -1,5 +1,0 @@
-import type { Feature } from '@/state/feature';
-
-export const importFeature: Feature = {
-  screens: { Import: async () => (await import('./ImportScreen')).ImportScreen },
-};
