@@ -4,7 +4,7 @@ import type { Db } from './database';
 import { deviceValue } from './deviceState';
 import { readReceipts } from './entries';
 import { entryCountOf, type ImportPlan, NEW_VEHICLE, NO_VEHICLE } from './importPlan';
-import { batches, deleteRecords, saveRecords, upsertRows } from './records';
+import { deleteRecords, saveRecords, upsertRows } from './records';
 import type { Store } from './store';
 import { pathsOf, removeUnusedFiles } from './storedFiles';
 import { activeVehicleId, listVehicles, readBelongings } from './vehicles';
@@ -52,22 +52,14 @@ export async function storeImport(
       if (isNew || Object.keys(filled).length > 0)
         await saveRecords(trx, 'Vehicle', [{ ...vehicle, id: vehicleId }], past.at);
       if (index === 0) await activeVehicleId.write(trx, vehicleId);
-      for (const batch of batches(entries)) {
-        // The import's UUID with a counter at its end: rising ids keep the index quick to fill.
-        const idOf = (): string => past.id.slice(0, -6) + (count++).toString(16).padStart(6, '0');
-        await upsertRows(
-          trx,
-          'Entry',
-          batch.map((entry) => ({
-            ...entry,
-            id: idOf(),
-            vehicleId,
-            importId: past.id,
-            updatedAt: past.at,
-          })),
-        );
-        await pace(count / past.entries);
+      // The import's UUID with a counter at its end: rising ids keep the index quick to fill.
+      for (const entry of entries) {
+        entry.id = past.id.slice(0, -6) + (count++).toString(16).padStart(6, '0');
+        entry.vehicleId = vehicleId;
+        entry.importId = past.id;
+        entry.updatedAt = past.at;
       }
+      await upsertRows(trx, 'Entry', entries, (left) => pace((count - left) / past.entries));
     }
     await trx.updateTable('Settings').set({ currency: plan.currency }).execute();
     if (past.entries > 0)

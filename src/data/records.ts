@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { RecordTables } from '@/domain/records';
-import type { Db } from './database';
+import { type Db, started } from './database';
 import type { Tables } from './tables';
 
 const ROWS_PER_STATEMENT = 2000;
@@ -24,19 +24,29 @@ export async function upsertRows<Table extends keyof Tables>(
   db: Db,
   table: Table,
   rows: readonly Tables[Table][],
+  onBatch?: (rowsLeft: number) => Promise<void>,
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] & string)[];
   const updates = columns.map((name) => sql`${sql.id(name)} = excluded.${sql.id(name)}`);
+  let running: Promise<unknown> | undefined;
+  let left = rows.length;
   for (const batch of batches(rows)) {
     // Most columns are empty in most logs; leaving them out saves a JSON lookup per row each.
     const filled = columns.filter((name) => batch.some((row) => row[name] !== null));
     const values = JSON.stringify(batch.map((row) => filled.map((name) => row[name])));
-    await sql`
+    await running;
+    running = sql`
       insert into ${sql.id(table)} (${sql.join(filled.map((name) => sql.id(name)))})
       select ${sql.join(filled.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from jsonb_each(${values}) where true
       on conflict do update set ${sql.join(updates)}`.execute(db);
+    left -= batch.length;
+    if (left === 0) break;
+    // The next batch is packed while SQLite stores this one.
+    await started(running);
+    await onBatch?.(left);
   }
+  await running;
 }
 
 /** Deletes rows and leaves tombstones, so that a merge does not bring them back. */

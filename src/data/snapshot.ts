@@ -7,7 +7,7 @@ import {
   type Snapshot,
 } from '@/domain/records';
 import { decodeRow } from './columns';
-import type { Db } from './database';
+import { type Db, started } from './database';
 
 const PAGE_ROWS = 2000;
 
@@ -28,21 +28,19 @@ export async function eachPage<Table extends OwnTable>(
     (name) => table !== 'Settings' || name !== 'id',
   );
   const values = sql.join(columns.map((name) => sql.id(name)));
-  const blank = Object.fromEntries(columns.map((name): [string, unknown] => [name, null]));
-  for (let after = 0; ;) {
-    const { rows } = await sql<{ packed: string; last: number | null }>`
-      select json_group_array(json_array(${values})) as packed, max(position) as last
-      from (select rowid as position, * from ${sql.id(table)} where rowid > ${after} order by rowid limit ${PAGE_ROWS})`.execute(
-      db,
-    );
-    const [page] = rows;
-    if (!page?.last) return;
-    after = page.last;
+  const readPage = (after: number) =>
+    sql<{ packed: string; last: number; count: number }>`
+    select json_group_array(json_array(${values})) as packed, max(position) as last, count(*) as count
+    from (select rowid as position, * from ${sql.id(table)} where rowid > ${after}
+      order by rowid limit ${PAGE_ROWS})`.execute(db);
+  for (let next = readPage(0); ;) {
+    const [page] = (await next).rows;
+    if (!page?.count) return;
+    // SQLite reads the next page while this one is being taken.
+    if (page.count === PAGE_ROWS) await started((next = readPage(page.last)));
     const unpacked = (JSON.parse(page.packed) as unknown[][]).map((cells) => {
-      const row = { ...blank };
-      columns.forEach((name, index) => {
-        if (cells[index] !== null) row[name] = cells[index];
-      });
+      const row: Record<string, unknown> = {};
+      columns.forEach((name, index) => (row[name] = cells[index]));
       return decodeRow(row);
     });
     await take(unpacked as unknown as OwnTables[Table][]);

@@ -12,13 +12,22 @@ export interface TimelineFilter {
   namedTypes: EntryType[];
 }
 
+// prettier-ignore
+const SHOWN = [
+  'id', 'type', 'dateTime', 'utcOffset', 'odometerKm', 'quantity', 'quantityEstimated', 'unit',
+  'totalCost', 'fuelType', 'fullFill', 'monthlyTotal', 'tireSet', 'foreignCurrency', 'foreignTotal',
+  'place', 'note',
+] as const;
+
+export type TimelineEntry = Pick<Entry, (typeof SHOWN)[number]>;
+
 export interface TimelinePage {
-  entries: Entry[];
+  entries: TimelineEntry[];
   /** Cents by month, of all that the filter matches. */
   monthTotals: Record<number, number>;
 }
 
-export const PAGE_SIZE = 60;
+export const PAGE_SIZE = 50;
 
 function matches({ vehicleId, types, search, namedTypes }: TimelineFilter): RawBuilder<boolean> {
   // GLOB with a class per letter, since LIKE ignores case only in ASCII.
@@ -42,7 +51,7 @@ export async function readTimelinePage(
 ): Promise<TimelinePage> {
   const matching = db.selectFrom('Entry').where(matches(filter));
   const entries = await matching
-    .selectAll()
+    .select(SHOWN)
     .orderBy('dateTime', 'desc')
     .orderBy('odometerKm', 'desc')
     .limit(PAGE_SIZE)

@@ -11,11 +11,15 @@ const LONGEST_NUMBER = 40;
 /** Reads a number whose decimal mark is known. The other mark, spaces or ' may group thousands. */
 export function parseNumber(text: string, mark: DecimalMark): Exact | null {
   if (text.length > LONGEST_NUMBER) return null;
-  const bare = text
-    .trim()
-    .replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1')
-    .replace('−', '-');
-  const [, sign = '', whole = '', decimals = ''] = NUMBER_WITH[mark].exec(bare) ?? [];
+  const [, sign = '', whole = '', decimals = ''] =
+    NUMBER_WITH[mark].exec(text) ??
+    NUMBER_WITH[mark].exec(
+      text
+        .trim()
+        .replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1')
+        .replace('−', '-'),
+    ) ??
+    [];
   if (whole === '' && decimals === '') return null;
   const digits = BigInt(whole.replace(/[.,]/g, '') + decimals);
   return {
@@ -32,6 +36,7 @@ export function parseTypedNumber(
   text: string,
   whenBothFit: 'thousands' | 'decimals',
 ): Exact | null {
+  if (!/[.,]/.test(text)) return parseNumber(text, '.');
   const withPoint = parseNumber(text, '.');
   const withComma = parseNumber(text, ',');
   if (!withPoint || !withComma) return withPoint ?? withComma;

@@ -19,7 +19,11 @@ export const pickDocument: typeof Phone.pickDocument = async (type = ['*/*']) =>
 export const shareDocument: typeof Phone.shareDocument = async ({ name, mime, write }) => {
   // The browser keeps blobs outside the page's memory, and on disk once they are large.
   const parts: Blob[] = [];
-  await write((chunk) => Promise.resolve(void parts.push(new Blob([chunk]))));
+  const encoder = new TextEncoder();
+  await write((chunk) => {
+    parts.push(new Blob([typeof chunk === 'string' ? encoder.encode(chunk) : chunk]));
+    return Promise.resolve();
+  });
   const href = URL.createObjectURL(new Blob(parts, { type: mime }));
   Object.assign(document.createElement('a'), { href, download: safeFileName(name) }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);

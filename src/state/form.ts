@@ -46,6 +46,7 @@ export function useTextForm<Values extends object, Result>(
   const [initial] = useState(options.initial);
   const [saveFailure, setSaveFailure] = useState<string | null>(null);
   const [isFinished, setFinished] = useState(false);
+  const [wasRefused, setRefused] = useState(false);
   const hasSaved = useRef(false);
 
   // One field holds all values, since the rules span fields and the domain checks them together.
@@ -54,7 +55,8 @@ export function useTextForm<Values extends object, Result>(
     defaultValues,
     onSubmit: async ({ value }) => {
       const parsed = parse(value.all as Values);
-      if (parsed.problems || hasSaved.current) return;
+      if (parsed.problems) return setRefused(true);
+      if (hasSaved.current) return;
       try {
         setSaveFailure(null);
         hasSaved.current = (await save(parsed.value)) !== false;
@@ -65,8 +67,8 @@ export function useTextForm<Values extends object, Result>(
     },
   });
   const values = useFormState(form.store, (state) => state.values.all) as Values;
-  const hasTried = useFormState(form.store, (state) => state.submissionAttempts > 0);
-  const problems = hasTried && !isFinished ? parse(values).problems : undefined;
+
+  const problems = wasRefused && !isFinished ? parse(values).problems : undefined;
 
   const change = (changes: Partial<Values>): void =>
     form.setFieldValue('all', (current) => ({ ...current, ...changes }));

@@ -12,7 +12,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type EntryColorName, entryColors, inkOn } from '@/theme/colors';
 import { radius, size } from '@/theme/metrics';
@@ -36,7 +36,7 @@ export const entryGlyphs: Record<EntryColorName, Glyph> = {
   reading: Gauge,
 };
 
-export function EntryIcon({ type }: { type: EntryColorName }): ReactNode {
+export const EntryIcon = memo(function EntryIcon({ type }: { type: EntryColorName }): ReactNode {
   const ground = entryColors[type][useScheme()];
   const Shape = entryGlyphs[type];
   return (
@@ -44,7 +44,7 @@ export function EntryIcon({ type }: { type: EntryColorName }): ReactNode {
       <Shape color={inkOn(ground)} size={20} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

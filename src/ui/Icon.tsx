@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { size } from '@/theme/metrics';
@@ -14,11 +14,15 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Shape, color = 'text', size: side = size.icon }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Shape,
+  color = 'text',
+  size: side = size.icon,
+}: Props): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Shape color={colors[color]} size={side} />
     </View>
   );
-}
+});

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import type { ColorName } from '@/theme/colors';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { type ColorName, colors, type Colors } from '@/theme/colors';
 import type { TypeVariant } from '@/theme/metrics';
-import { useColors } from './theme';
+import { useScheme } from './theme';
 import { typeStyle } from './typeStyle';
 
 interface Props extends TextProps {
@@ -13,6 +13,12 @@ interface Props extends TextProps {
 }
 
 const variants = StyleSheet.create(typeStyle);
+// In a browser a declared style is a class name, and much quicker to draw than an inline one.
+const inksOf = (palette: Colors): Record<string, TextStyle> =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+  );
+const inks = { light: inksOf(colors.light), dark: inksOf(colors.dark) };
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   bold: { fontWeight: '600' },
@@ -22,7 +28,7 @@ const styles = StyleSheet.create({
 
 export function Text(props: Props): ReactNode {
   const { variant = 'body', color = 'text', bold, align, style, ...rest } = props;
-  const colors = useColors();
+  const ink = inks[useScheme()][color];
   return (
     <NativeText
       {...rest}
@@ -31,7 +37,7 @@ export function Text(props: Props): ReactNode {
         variants[variant],
         bold && styles.bold,
         align && styles[align],
-        { color: colors[color] },
+        ink,
         style,
       ]}
     />

@@ -1,5 +1,11 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { size } from '@/theme/metrics';
 import { useDialogs } from './dialogs';
 
@@ -10,7 +16,10 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
   children: ReactNode | ((isBusy: boolean) => ReactNode);
 }
 
-const TARGET = { minHeight: size.target, minWidth: size.target };
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target },
+  dimmed: { opacity: 0.55 },
+});
 const TOGGLE_ROLES: unknown[] = ['checkbox', 'radio', 'switch', 'tab'];
 
 export function Touchable({ onPress, style, children, ...rest }: TouchableProps): ReactNode {
@@ -45,7 +54,7 @@ export function Touchable({ onPress, style, children, ...rest }: TouchableProps)
       {...rest}
       {...spaceBar}
       onPress={press}
-      style={({ pressed }) => [TARGET, style, (pressed || rest.disabled) && { opacity: 0.55 }]}
+      style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
     >
       {typeof children === 'function' ? children(isBusy) : children}
     </Pressable>

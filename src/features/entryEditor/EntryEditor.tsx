@@ -103,11 +103,14 @@ export function EntryEditor({ vehicle, opened }: { vehicle: Vehicle; opened: Ope
 
   // The last reading is the one before the date in the form.
   const time = parseLocalTime(values.day, values.clock);
-  const before = useRead(['neighbours', base.id, time], ({ db }) =>
-    readNeighbours(db, {
-      ...base,
-      dateTime: time === null ? base.dateTime : momentOfLocalTime(time + 59_999).dateTime,
-    }),
+  const before = useRead(
+    ['neighbours', base.id, time],
+    ({ db }) =>
+      readNeighbours(db, {
+        ...base,
+        dateTime: time === null ? base.dateTime : momentOfLocalTime(time + 59_999).dateTime,
+      }),
+    { once: true },
   ).data;
   const readingBefore = before ? (before.previous?.odometerKm ?? null) : lastReading;
   if (readingBefore !== lastReading && !form.isFinished) setLastReading(readingBefore);

@@ -30,7 +30,7 @@ export function RareFields(props: {
   const { values, bind } = form;
   const texts = useTexts(entryTexts);
   const terms = useTexts(termTexts);
-  const rates = useRead(['lastRates'], ({ db }) => readLastRates(db)).data ?? [];
+  const rates = useRead(['lastRates'], ({ db }) => readLastRates(db), { once: true }).data ?? [];
   const isCharge = values.type === 'charge';
   const kind = tariffOf(values, context)?.kind;
   const recent = rates.flatMap(({ foreignCurrency }) => foreignCurrency ?? []);

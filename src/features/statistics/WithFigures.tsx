@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { EmissionFactors } from '@/domain/emissions';
 import type { Analysis } from '@/domain/figures/analysis';
 import type { Format } from '@/i18n/format';
@@ -21,8 +21,15 @@ export function WithFigures({
 }): ReactNode {
   const vehicle = useActiveVehicle();
   const format = useVehicleFormat(vehicle);
-  const analysis = useAnalysis(vehicle, useIsFocused());
+  const isFocused = useIsFocused();
+  const analysis = useAnalysis(vehicle, isFocused);
   const factors = useFactors();
-  if (!analysis.data || !factors.data) return <Pending read={analysis.data ? factors : analysis} />;
-  return children({ analysis: analysis.data, factors: factors.data, format });
+  const current = analysis.data &&
+    factors.data && { analysis: analysis.data, factors: factors.data, format };
+  const [shown, setShown] = useState(current);
+  const isBehind = (['analysis', 'factors', 'format'] as const).some(
+    (part) => shown?.[part] !== current?.[part],
+  );
+  if (isFocused && isBehind) setShown(current);
+  return shown ? children(shown) : <Pending read={analysis.data ? factors : analysis} />;
 }

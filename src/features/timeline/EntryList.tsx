@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Format } from '@/i18n/format';
 import { space } from '@/theme/metrics';
@@ -11,7 +11,7 @@ import type { TimelineItem } from './useTimeline';
 
 interface Props {
   items: TimelineItem[];
-  remarkOf: (id: string) => Remark | undefined;
+  remarks: ReadonlyMap<string, Remark>;
   format: Format;
   /** Null while nothing is being selected. */
   selected: ReadonlySet<string> | null;
@@ -23,10 +23,32 @@ interface Props {
 }
 
 export function EntryList(props: Props): ReactNode {
-  const { items, remarkOf, format, selected, onToggle, onEndReached } = props;
+  const { items, remarks, format, selected, onToggle, onEndReached } = props;
   const list = useRef<FlashListRef<TimelineItem>>(null);
   const newest = items[0]?.key;
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [newest]);
+  const renderItem = useCallback(
+    ({ item }: { item: TimelineItem }) =>
+      item.kind === 'entry' ? (
+        <EntryRow
+          entry={item.entry}
+          remark={remarks.get(item.key)}
+          format={format}
+          isSelected={selected?.has(item.key)}
+          onToggle={onToggle}
+        />
+      ) : (
+        <Row spread style={styles.month}>
+          <Text role="heading" aria-level={2} variant="caption" color="muted" bold>
+            {format.month(item.month)}
+          </Text>
+          <Text variant="caption" color="muted" bold>
+            {format.money(item.total)}
+          </Text>
+        </Row>
+      ),
+    [remarks, format, selected, onToggle],
+  );
   return (
     <FlashList
       ref={list}
@@ -38,28 +60,12 @@ export function EntryList(props: Props): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
-      onEndReachedThreshold={3}
+      onEndReachedThreshold={2}
+      // The first screenful in one pass, and not two rows at a time.
+      overrideProps={{ initialDrawBatchSize: 14 }}
       contentContainerStyle={styles.inset}
-      renderItem={({ item }) =>
-        item.kind === 'entry' ? (
-          <EntryRow
-            entry={item.entry}
-            remark={remarkOf(item.key)}
-            format={format}
-            isSelected={selected?.has(item.key)}
-            onToggle={onToggle}
-          />
-        ) : (
-          <Row spread style={styles.month}>
-            <Text role="heading" aria-level={2} variant="caption" color="muted" bold>
-              {format.month(item.month)}
-            </Text>
-            <Text variant="caption" color="muted" bold>
-              {format.money(item.total)}
-            </Text>
-          </Row>
-        )
-      }
+      renderItem={renderItem}
+      drawDistance={250}
     />
   );
 }

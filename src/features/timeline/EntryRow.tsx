@@ -2,7 +2,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Entry } from '@/domain/entry';
+import type { TimelineEntry } from '@/data/timeline';
 import { localTimeOf } from '@/domain/time';
 import type { Format } from '@/i18n/format';
 import { entryTexts } from '@/i18n/texts/entries';
@@ -21,7 +21,7 @@ import type { Remark } from './remarks';
 const LINES_IN_LARGE_TEXT = 4;
 
 interface Props {
-  entry: Entry;
+  entry: TimelineEntry;
   remark?: Remark;
   format: Format;
   /** Undefined while nothing is being selected. */
@@ -103,7 +103,14 @@ export const EntryRow = memo(function EntryRow({
       </Stack>
     </Touchable>
   );
-});
+}, showsTheSame);
+
+/** A new entry moves all others down, and the cache then has a new object for each. */
+function showsTheSame({ entry: a, ...before }: Props, { entry: b, ...after }: Props): boolean {
+  const isSame = <Value extends object>(one: Value, other: Value): boolean =>
+    (Object.keys(one) as (keyof Value)[]).every((key) => one[key] === other[key]);
+  return isSame(before, after) && isSame(a, b);
+}
 
 const styles = StyleSheet.create({
   row: {

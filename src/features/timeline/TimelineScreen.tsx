@@ -122,7 +122,7 @@ export function TimelineScreen({ notices }: SlotProps): ReactNode {
       ) : (
         <EntryList
           items={items}
-          remarkOf={(id) => remarks.get(id)}
+          remarks={remarks}
           format={format}
           selected={selected}
           onToggle={toggle}

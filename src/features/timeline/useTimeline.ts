@@ -3,16 +3,16 @@ import { useEffect, useMemo, useState } from 'react';
 import {
   PAGE_SIZE,
   readTimelinePage,
+  type TimelineEntry,
   type TimelineFilter,
   type TimelinePage,
 } from '@/data/timeline';
-import type { Entry } from '@/domain/entry';
 import { localTimeOf, monthOf } from '@/domain/time';
 import { PAINT_MS, useStore } from '@/state/store';
 
 export type TimelineItem =
   | { key: string; kind: 'month'; month: number; total: number }
-  | { key: string; kind: 'entry'; entry: Entry };
+  | { key: string; kind: 'entry'; entry: TimelineEntry };
 
 function withMonthHeaders(pages: TimelinePage[]): TimelineItem[] {
   const items: TimelineItem[] = [];

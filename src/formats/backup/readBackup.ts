@@ -74,7 +74,7 @@ export async function readBackup(
   if (file.size > BACKUP_LIMITS.gigabytes * 1e9) throw new BackupRefusal('tooLarge');
   // Loaded only now, since zod is large.
   const collector = new Collector(await import('./schemas'));
-  const parser = new JSONParser({ paths: PATHS, keepStack: false, stringBufferSize: CHUNK_BYTES });
+  const parser = new JSONParser({ paths: PATHS, keepStack: false });
   let [depth, bytesSinceValue] = [0, 0];
   parser.onToken = ({ token }) => {
     if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth++;

@@ -69,7 +69,7 @@ export function ScrollingBars({
         inverted
         data={pages}
         initialNumToRender={2}
-        windowSize={5}
+        windowSize={3}
         keyExtractor={({ start }) => String(start)}
         renderItem={({ item }) => (
           <View>

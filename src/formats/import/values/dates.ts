@@ -58,13 +58,13 @@ function fromTime(time: number, offset?: 'utc'): Written {
 }
 
 function withClock(
-  fields: (string | number | undefined)[],
+  texts: (string | number | undefined)[],
   orders: readonly DateOrder[],
   rest = '',
   isDotted = false,
 ): Written | null {
-  const date = { fields: fields.map(Number) as Written['fields'], orders, isDotted };
-  if (rest.trim() === '') return { ...date, clock: NOON };
+  const fields = texts.map(Number) as Written['fields'];
+  if (rest.trim() === '') return { fields, orders, isDotted, clock: NOON };
   const [, hour, minute, second = 0, half, utc, sign, offsetHours, offsetMinutes = 0] =
     CLOCK.exec(rest) ?? [];
   if (!hour || Number(hour) > (half ? 12 : 23) || Number(minute) > 59) return null;
@@ -74,7 +74,8 @@ function withClock(
     : utc
       ? 'utc'
       : undefined;
-  return { ...date, clock: hours * HOUR + Number(minute) * MINUTE + Number(second) * 1000, offset };
+  const clock = hours * HOUR + Number(minute) * MINUTE + Number(second) * 1000;
+  return { fields, orders, isDotted, clock, offset };
 }
 
 export function monthNamed(name: string): number {
