@@ -26,6 +26,7 @@ export default defineConfig({
   webServer: {
     command: 'node bin/vehicle-expense-log.mjs',
     env: { PORT: port },
+    reuseExistingServer: Boolean(env.E2E_RUNNING),
     url: `http://127.0.0.1:${port}/`,
   },
 });

@@ -1,27 +1,23 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import sirv from 'sirv';
 import { APP_EXPORTS } from '@test/appExports';
 import { aVehicle } from '@test/records';
+import { host } from './support/host';
 import { expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
 
 /** A plain static host with the app in a sub-folder. */
-async function host(root: string) {
+async function hostInFolder(root: string) {
   cpSync('dist', `${root}/apps/log`, { recursive: true });
-  const server = createServer(sirv(root, { dev: true }));
-  await new Promise<void>((listening) => server.listen(0, '127.0.0.1', listening));
-  const stop = () => server.close().closeAllConnections();
-  return { address: `http://127.0.0.1:${(server.address() as AddressInfo).port}/apps/log/`, stop };
+  const { address, stop } = await host(root);
+  return { address: `${address}apps/log/`, stop };
 }
 
 test('after one visit under a sub-path, everything works with the server off', async ({
   app,
   page,
 }, info) => {
-  const { address, stop } = await host(info.outputPath('site'));
+  const { address, stop } = await hostInFolder(info.outputPath('site'));
   await page.goto(address);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   stop();
@@ -50,7 +46,7 @@ test('an update waits for the owner, and keeps the data and an open form', async
   app,
   page,
 }, info) => {
-  const { address, stop } = await host(info.outputPath('site'));
+  const { address, stop } = await hostInFolder(info.outputPath('site'));
   await page.goto(address);
   await app.press('Look around with example data');
   await page.waitForFunction(() => navigator.serviceWorker.controller);

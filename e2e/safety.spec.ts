@@ -4,7 +4,7 @@ import { killRepeatedly } from './support/killing';
 import { expect, test } from './support/test';
 
 const Vehicle = [aVehicle()];
-const KILLS = Number(process.env.KILLS ?? 3);
+const KILLS = process.env.npm_lifecycle_event === 'test:kills' ? 100 : 3;
 
 test(`nothing confirmed is lost in ${KILLS} kills of the browser`, async ({ baseURL }, info) => {
   test.setTimeout(60_000 + KILLS * 40_000);

@@ -5,6 +5,7 @@ const checks = [
   'prettier --check --log-level warn .',
   'tsc',
   'eslint --max-warnings 0 .',
+  'knip',
   'jest',
   'node scripts/export-phones.mjs',
   'npm run -s test:e2e',

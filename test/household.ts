@@ -147,7 +147,7 @@ export const HOUSEHOLD = {
   Tombstone: [{ id: 'gone', tableName: 'Vehicle', deletedAt: 5, mergedInto: 'car' }],
 } satisfies Seed;
 
-export const HOUSEHOLD_FILES = {
+const HOUSEHOLD_FILES = {
   'photo.jpg': Uint8Array.from({ length: 257 }, (_, byte) => byte),
   'receipt.pdf': Uint8Array.from(Buffer.from('%PDF-1')),
 };

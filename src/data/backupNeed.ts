@@ -13,7 +13,7 @@ export const automaticBackups = deviceValue<{ folder: string; lastAt: number; ha
 const MANY_ENTRIES = 25;
 const LONG_TIME = 90 * DAY;
 
-export async function unsavedSince(
+async function unsavedSince(
   db: Db,
   since: number,
 ): Promise<{ entries: number; imported: number; oldest: number | null }> {

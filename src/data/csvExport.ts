@@ -17,9 +17,10 @@ export function csvDocument(
   vehicles: readonly Vehicle[],
   locale: ExportLocale,
   title: string,
+  onProgress?: (share: number) => void,
 ): OutgoingDocument {
   const write: OutgoingDocument['write'] = async (append) => {
-    const pace = pacer();
+    const pace = pacer(onProgress);
     const factors = await readFactors(db);
     const logs = new Map(vehicles.map(({ id }): [string, Entry[]] => [id, []]));
     await db
@@ -29,6 +30,8 @@ export function csvDocument(
           entries.forEach((entry) => logs.get(entry.vehicleId)?.push(entry)),
         ),
       );
+    const count = [...logs.values()].reduce((sum, { length }) => sum + length, 0);
+    let done = 0;
     await append(BYTE_ORDER_MARK + csvLines([exportHeader(locale)], locale.language));
     for (const [index, vehicle] of vehicles.entries()) {
       // Two vehicles of one name would otherwise import as one.
@@ -44,7 +47,7 @@ export function csvDocument(
             locale.language,
           ),
         );
-        await pace(0);
+        await pace((done += batch.length) / count);
       }
     }
   };

@@ -9,7 +9,7 @@ import type { Store } from './store';
 import { pathsOf, removeUnusedFiles } from './storedFiles';
 import { readFactors } from './tariffs';
 
-export function readEntries(db: Db, ids: readonly string[]): Promise<Entry[]> {
+function readEntries(db: Db, ids: readonly string[]): Promise<Entry[]> {
   return db.selectFrom('Entry').selectAll().where('id', 'in', listOf(ids)).execute();
 }
 

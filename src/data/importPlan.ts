@@ -3,7 +3,7 @@ import { compact } from '@/domain/catalog';
 import { type Entry, unitOf } from '@/domain/entry';
 import { fold } from '@/domain/fold';
 import { type Comparable, duplicateDetector } from '@/domain/importDuplicates';
-import { mapPaced, type Pace } from '@/domain/pacer';
+import { eachPaced, type Pace } from '@/domain/pacer';
 import { SAMPLE } from '@/domain/sample';
 import { buildVehicle, burnsFuel, takesCharge, type Vehicle } from '@/domain/vehicle';
 import { type Details, detailsOf, driveOf } from '@/formats/import/fileVehicle';
@@ -171,7 +171,7 @@ export async function planImport(
       duplicateDetector(existing ? await readComparables(db, target) : []);
     detectors.set(target, isDuplicate);
     const entries: Entry[] = [];
-    await mapPaced(
+    await eachPaced(
       own,
       pace,
       (row) => {

@@ -253,3 +253,12 @@ test('a damaged file is read or refused, and never throws anything else', async 
     { seed: 2, numRuns: 400 },
   );
 });
+
+test('an umlaut that first comes late in a long Windows file is read', async () => {
+  const early = Array.from({ length: 300 }, (_, row) => `01.03.2026;${row + 1};${'a'.repeat(999)}`);
+  const text = ['Datum;Kosten;Notiz', ...early, '02.03.2026;5 \x80;Süd \x80'].join('\n');
+  expect((await importFile(Buffer.from(text, 'latin1'))).entries.at(-1)).toMatchObject({
+    totalCost: 500,
+    note: 'Süd €',
+  });
+});

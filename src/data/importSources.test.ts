@@ -116,3 +116,11 @@ test('details land where they belong', async () => {
     'Money back',
   ]);
 });
+
+test('a Spritmonitor file keeps its partial fills when its columns are rearranged', async () => {
+  const reversed = APP_EXPORTS.spritmonitor
+    .replace(/"18[^;]*/, '')
+    .split('\n')
+    .map((line) => line.split(';').reverse().join(';'));
+  expect((await importFile(reversed.join('\n'))).lines).toEqual(EXPECTED.spritmonitor[1]);
+});

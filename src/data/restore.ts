@@ -28,7 +28,11 @@ export function currenciesDiffer(mine: Snapshot, theirs: Snapshot): boolean {
 }
 
 /** The data after a restore. A photo or receipt stays out if neither side has its file. */
-export function restoredRows(mine: Snapshot, backup: Backup, mode: RestoreMode): Snapshot {
+export async function restoredRows(
+  mine: Snapshot,
+  backup: Backup,
+  mode: RestoreMode,
+): Promise<Snapshot> {
   const here = new Set(withFiles(mine).map(({ id }) => id));
   const hasFile = ({ id, filePath }: WithFile): boolean =>
     here.has(id) || backup.fileNames.has(filePath);
@@ -72,8 +76,8 @@ export async function restoreBackup(
 
     await withSafetyCopy(store, mode === 'replace' ? mode : 'merge', async (trx) => {
       const before = await readSnapshot(trx);
-      const after = restoredRows(before, backup, mode);
-      await applyChanges(trx, changesBetween(before, after), paths);
+      const after = await restoredRows(before, backup, mode);
+      await applyChanges(trx, await changesBetween(before, after), paths);
       // A file that had gone missing here is mended from the backup.
       for (const { id } of wanted) {
         const filePath = paths.get(id);

@@ -8,7 +8,7 @@ export interface Amounts<Value> {
 }
 
 /** Any two of the three give the third. What was given is never changed. */
-export function completeAmounts(given: Amounts<Exact>): Amounts<Exact> {
+function completeAmounts(given: Amounts<Exact>): Amounts<Exact> {
   const { quantity, unitPrice, totalCost } = given;
   if (quantity && unitPrice && !totalCost)
     return { ...given, totalCost: times(quantity, unitPrice) };

@@ -36,6 +36,7 @@ export function duplicateDetector(existing: readonly Comparable[]): (row: Entry)
       if (seenInFile.has(whole)) return true;
       seenInFile.add(whole);
     }
+    if (existing.length === 0) return false;
     for (const key of [row.importKey ?? '', importKeyOf(row)]) {
       const candidates = byKey.get(key) ?? [];
       let match = candidates.pop();

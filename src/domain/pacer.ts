@@ -1,4 +1,5 @@
 const SLICE_MS = 30;
+const ITEMS_AT_ONCE = 500;
 
 /** Call the result often during long work. Now and then it reports progress and lets input through. */
 export function pacer(onProgress?: (share: number) => void): (share: number) => Promise<void> {
@@ -13,18 +14,17 @@ export function pacer(onProgress?: (share: number) => void): (share: number) => 
 
 export type Pace = ReturnType<typeof pacer>;
 
-/** `Array.map` for long lists. It reports progress from `from` to `to`. */
-export async function mapPaced<Item, Result>(
+/** `Array.forEach` for long lists. It reports progress from `from` to `to`. */
+export async function eachPaced<Item>(
   items: readonly Item[],
   pace: Pace,
-  map: (item: Item, index: number) => Result,
+  visit: (item: Item, index: number) => void,
   [from, to] = [0, 1],
-): Promise<Result[]> {
-  const results: Result[] = [];
-  for (const item of items) {
-    if (results.length % 500 === 0)
-      await pace(from + ((to - from) * results.length) / items.length);
-    results.push(map(item, results.length));
+): Promise<void> {
+  for (let start = 0; start < items.length; start += ITEMS_AT_ONCE) {
+    await pace(from + ((to - from) * start) / items.length);
+    items
+      .slice(start, start + ITEMS_AT_ONCE)
+      .forEach((item, offset) => visit(item, start + offset));
   }
-  return results;
 }

@@ -6,6 +6,7 @@ import type { Store } from '@/data/store';
 import { currencyOfRegion } from '@/domain/currencies';
 import { regionalSettings, type Settings } from '@/domain/settings';
 import { openConnection } from '@/platform/database';
+import type { Connection } from '@/platform/database.types';
 import { deviceLocale } from '@/platform/deviceLocale';
 import { claimExclusiveUse } from '@/platform/exclusiveUse';
 import { files } from '@/platform/files';
@@ -29,8 +30,13 @@ function databaseName(): Promise<string> {
   );
 }
 
+/** A connection keeps its lock, so a retry must use the same one. */
+const connections = new Map<string, Connection>();
+
 async function open(name: string): Promise<Store> {
-  const store = { db: createDb(await openConnection(name)), files, newId, now: () => Date.now() };
+  const connection = connections.get(name) ?? (await openConnection(name));
+  connections.set(name, connection);
+  const store = { db: createDb(connection), files, newId, now: () => Date.now() };
   await migrate(store);
   await ensureSettings(store.db, deviceSettings());
   return store;

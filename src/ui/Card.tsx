@@ -27,7 +27,7 @@ export function Group({ children, ...rest }: ViewProps): ReactNode {
   );
 }
 
-export function Separator(): ReactNode {
+function Separator(): ReactNode {
   return <View style={[styles.separator, { backgroundColor: useColors().separator }]} />;
 }
 

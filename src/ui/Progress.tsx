@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
@@ -21,6 +21,27 @@ export function Progress(props: { label: string; share: number; color?: ColorNam
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor }]} />
     </View>
   );
+}
+
+/** Shows the bar while `work` runs. `work` reports how far it is. */
+type Track = <Result>(
+  label: string,
+  work: (report: (share: number) => void) => Promise<Result>,
+) => Promise<Result>;
+type Shown = { label: string; share: number } | null;
+
+/** The bar keeps its own state, so that a report does not draw the whole screen again. */
+export function useProgress(): [bar: ReactNode, track: Track] {
+  const show = useRef<(shown: Shown) => void>(null);
+  const track: Track = (label, work) =>
+    work((share) => show.current?.({ label, share })).finally(() => show.current?.(null));
+  return [<RunningBar ref={show} />, track];
+}
+
+function RunningBar({ ref }: { ref: Ref<(shown: Shown) => void> }): ReactNode {
+  const [shown, setShown] = useState<Shown>(null);
+  useImperativeHandle(ref, () => setShown, []);
+  return shown && <Progress {...shown} />;
 }
 
 const styles = StyleSheet.create({ bar: { height: space.s, borderRadius: radius.round } });

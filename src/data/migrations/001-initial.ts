@@ -73,6 +73,7 @@ export const initial: string[] = [
   'create index EntryByTime on Entry (vehicleId, dateTime, odometerKm, type)',
   'create index EntryAbroad on Entry (foreignCurrency) where foreignCurrency is not null',
   'create index EntryByType on Entry (vehicleId, type, dateTime)',
+  'create index EntryByChange on Entry (updatedAt)',
   `create table Receipt (
     id text primary key,
     entryId text not null references Entry on delete cascade,

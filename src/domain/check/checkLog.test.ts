@@ -215,3 +215,20 @@ describe('duplicate', () => {
     expect(check([bill(), bill()])).toMatchObject([{ kind: 'duplicate' }]);
   });
 });
+
+test('a cheaper grade that keeps coming back, and grid power among solar, are no price faults', () => {
+  const grades = Array.from({ length: 20 }, (_, week) =>
+    anEntry({ dateTime: NEW_YEAR + week * 7 * DAY, amount: 10, cost: week % 6 === 3 ? 44 : 66 }),
+  );
+  expect(checkLog(analyseLog(aVehicle(), grades))).toEqual([]);
+  const charges = [100, 95, 0, 100, 90].map((solarShare, day) =>
+    anEntry({
+      type: 'charge',
+      dateTime: NEW_YEAR + day * DAY,
+      amount: 10 + day,
+      cost: solarShare ? 0.8 : 3.6,
+      solarShare,
+    }),
+  );
+  expect(checkLog(analyseLog(aVehicle({ powertrain: 'electric' }), charges))).toEqual([]);
+});

@@ -12,6 +12,8 @@ const OVER_CAPACITY = { fuel: 1.15, charge: 1.3 };
 const OVER_LARGEST = { fuel: 2, charge: 4 };
 /** Motorways and borders change a fuel price by less than this. */
 const FUEL_PRICE_SPREAD = Math.log(1.4);
+const SAME_GRADE = Math.log(1.12);
+const GRADE_NEIGHBOURS = 15;
 const CHARGE_PRICE_SPREAD = 3;
 /** Below 2 litres or kWh, rounding and minimum fees set the price. */
 const LEAST_PRICED = 2000;
@@ -44,7 +46,9 @@ export function checkAmounts(vehicle: Vehicle, energy: Energy, fills: Placed[]):
       ];
       // Power may cost anything from nothing upwards, so only a high price is odd.
       const isOdd =
-        type === 'charge' ? price > CHARGE_PRICE_SPREAD * dearest : isApart(price, neighbours);
+        type === 'charge'
+          ? price > CHARGE_PRICE_SPREAD * dearest
+          : isApart(price, neighbours) && !isOtherGrade(price, prices, own);
       if (!isOver && !isOdd) continue;
       const usual = median(neighbours);
       const fixes = [likelyAmounts(placed.entry, { ...usualFill, price: usual })];
@@ -91,7 +95,8 @@ function nearlyHighest(values: number[]): number {
 function byChargeKind(fills: Placed[]): Priced[][] {
   const groups = new Map<LogEntry['chargeKind'], Priced[]>();
   for (const placed of fills) {
-    const { quantity, totalCost, fee, chargeKind } = placed.entry;
+    const { quantity, totalCost, fee, solarShare } = placed.entry;
+    const chargeKind = (solarShare ?? 0) >= 50 ? 'solar' : placed.entry.chargeKind;
     const isPriced = totalCost !== null && quantity !== null && quantity >= LEAST_PRICED;
     const group = groups.get(chargeKind) ?? [];
     group.push({ placed, price: isPriced ? paidPrice(quantity, totalCost - (fee ?? 0)) : NaN });
@@ -109,4 +114,11 @@ function isApart(price: number, neighbours: number[]): boolean {
   if (!(price > 0) || neighbours.length < 2) return false;
   const near = neighbours.filter((other) => isNear(price, other)).length;
   return near <= (neighbours.length > NEIGHBOURS ? 1 : 0) && !isNear(price, median(neighbours));
+}
+
+/** A price that keeps coming back is another grade's or another country's. */
+function isOtherGrade(price: number, prices: number[], own: number): boolean {
+  const around = prices.slice(Math.max(0, own - GRADE_NEIGHBOURS), own + GRADE_NEIGHBOURS);
+  const alike = around.filter((other) => disparity(price, other) < SAME_GRADE);
+  return alike.length >= 3 && disparity(price, median(around)) < 2 * FUEL_PRICE_SPREAD;
 }

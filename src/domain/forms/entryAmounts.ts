@@ -36,7 +36,7 @@ function readCharge(form: EntryForm, context: EntryContext, read: Reader): Charg
 }
 
 /** Per kWh on the form's day. A tariff is in the log's currency, so it prices nothing abroad. */
-export function tariffPriceOf(form: EntryForm, context: EntryContext): Exact | null {
+function tariffPriceOf(form: EntryForm, context: EntryContext): Exact | null {
   const tariff = tariffOf(form, context);
   if (!tariff || form.foreignCurrency) return null;
   const share =

@@ -1,3 +1,4 @@
+import { eachPaced, pacer } from '../pacer';
 import { type AnyRecord, RECORD_TABLES, type RecordTable, type Snapshot } from '../records';
 import { isSameContent } from './content';
 
@@ -11,17 +12,21 @@ export interface TableChanges {
 }
 
 /** What it takes to get from one state to the other, parents first. */
-export function changesBetween(before: Snapshot, after: Snapshot): TableChanges[] {
-  return RECORD_TABLES.map((table) => {
-    const left = new Map<string, AnyRecord>(before[table].map((row) => [row.id, row]));
+export async function changesBetween(before: Snapshot, after: Snapshot): Promise<TableChanges[]> {
+  const pace = pacer();
+  const all: TableChanges[] = [];
+  for (const table of RECORD_TABLES) {
+    const left = new Map<string, AnyRecord>();
+    await eachPaced<AnyRecord>(before[table], pace, (row) => left.set(row.id, row));
     const changes: Omit<TableChanges, 'deleted'> = { table, added: [], changed: [], restamped: [] };
-    for (const row of after[table]) {
+    await eachPaced<AnyRecord>(after[table], pace, (row) => {
       const old = left.get(row.id);
       left.delete(row.id);
       if (!old) changes.added.push(row);
       else if (old !== row && !isSameContent(old, row)) changes.changed.push(row);
       else if (old.updatedAt !== row.updatedAt) changes.restamped.push(row);
-    }
-    return { ...changes, deleted: [...left.values()] };
-  });
+    });
+    all.push({ ...changes, deleted: [...left.values()] });
+  }
+  return all;
 }

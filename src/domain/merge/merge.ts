@@ -1,3 +1,4 @@
+import { eachPaced, type Pace, pacer } from '../pacer';
 import {
   type AnyRecord,
   emptySnapshot,
@@ -32,7 +33,12 @@ interface Candidate {
 }
 
 /** The newer row or deletion wins. Both directions give the same result, and so does a repeat. */
-export function mergeSnapshots(mine: Snapshot, theirs: Snapshot, choices: MergeChoices): Snapshot {
+export async function mergeSnapshots(
+  mine: Snapshot,
+  theirs: Snapshot,
+  choices: MergeChoices,
+): Promise<Snapshot> {
+  const pace = pacer();
   const tombstones = mergeTombstones([
     ...mine.Tombstone,
     ...theirs.Tombstone,
@@ -45,31 +51,31 @@ export function mergeSnapshots(mine: Snapshot, theirs: Snapshot, choices: MergeC
   ] as const;
   for (const table of RECORD_TABLES) {
     for (const [side, isKept] of sides) {
-      for (const original of side[table]) {
+      await eachPaced<AnyRecord>(side[table], pace, (original) => {
         const row = followAliases(original, tombstones);
         const rival = candidates.get(row.id);
         const isTwin =
           table === 'Vehicle' && choices.same.some((twin) => twin.theirs === original.id);
         const winner = !rival ? row : isTwin ? combined(rival.row, row) : newerOf(rival.row, row);
         candidates.set(row.id, { table, row: winner, isKept: isKept || Boolean(rival?.isKept) });
-      }
+      });
     }
   }
 
-  const lastActivity = activityOf([...candidates.values()], tombstones);
+  const lastActivity = await activityOf([...candidates.values()], tombstones, pace);
   const merged = { ...emptySnapshot(), Settings: mine.Settings };
   const alive = new Set<string | null>([null]);
-  for (const { table, row, isKept } of candidates.values()) {
+  await eachPaced([...candidates.values()], pace, ({ table, row, isKept }) => {
     const deletedAt = tombstones.get(row.id)?.deletedAt ?? -Infinity;
     const survives = isKept || (lastActivity.get(row.id) ?? 0) > deletedAt;
-    if (!survives || !alive.has(parentIdOf(row))) continue;
+    if (!survives || !alive.has(parentIdOf(row))) return;
     alive.add(row.id);
     tombstones.delete(row.id);
     // Stamped past its deletion, so that it also returns on the device that deleted it.
     (merged[table] as AnyRecord[]).push(
       row.updatedAt > deletedAt ? row : { ...row, updatedAt: deletedAt + 1 },
     );
-  }
+  });
   merged.Tombstone = [...tombstones.values()];
 
   const factors = new Map(mine.FuelFactor.map((factor) => [factor.fuelType, factor]));
@@ -81,20 +87,21 @@ export function mergeSnapshots(mine: Snapshot, theirs: Snapshot, choices: MergeC
 }
 
 /** When the owner last touched each row or anything that belongs to it. `candidates` has parents first. */
-function activityOf(
+async function activityOf(
   candidates: Candidate[],
   tombstones: Map<string, Tombstone>,
-): Map<string, number> {
+  pace: Pace,
+): Promise<Map<string, number>> {
   const latest = new Map<string, number>();
-  for (const { row } of candidates.reverse()) {
+  await eachPaced(candidates.reverse(), pace, ({ row }) => {
     const ofChildren = latest.get(row.id) ?? 0;
     const time = Math.max(row.updatedAt, ofChildren);
     latest.set(row.id, time);
     const parentId = parentIdOf(row);
-    if (parentId === null || time <= (tombstones.get(row.id)?.deletedAt ?? -Infinity)) continue;
+    if (parentId === null || time <= (tombstones.get(row.id)?.deletedAt ?? -Infinity)) return;
     const byOwner = 'recurringId' in row && isAsPosted(row) ? ofChildren : time;
     latest.set(parentId, Math.max(latest.get(parentId) ?? 0, byOwner));
-  }
+  });
   return latest;
 }
 

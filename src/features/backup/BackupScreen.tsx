@@ -13,7 +13,7 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Group, Section } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
-import { Progress } from '@/ui/Progress';
+import { useProgress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { Toggle } from '@/ui/Toggle';
 import { SafetyCopies } from './SafetyCopies';
@@ -26,12 +26,12 @@ export function BackupScreen(): ReactNode {
   const write = useWrite();
   const automatic = useRead(['automaticBackups'], ({ db }) => automaticBackups.read(db)).data;
   const [withFiles, setWithFiles] = useState(true);
-  const [progress, setProgress] = useState<number | null>(null);
+  const [bar, track] = useProgress();
 
   const exportBackup = async (): Promise<void> => {
     const startedAt = store.now();
-    await shareDocument(backupDocument(store, { withFiles, onProgress: setProgress })).finally(() =>
-      setProgress(null),
+    await track(texts.exporting, (onProgress) =>
+      shareDocument(backupDocument(store, { withFiles, onProgress })),
     );
     // A full disk must not make a backup that was handed over look failed.
     await write(({ db }) => lastBackupAt.write(db, startedAt), { leavesLog: true }).catch(
@@ -51,7 +51,7 @@ export function BackupScreen(): ReactNode {
 
   const footer = (
     <>
-      {progress !== null && <Progress label={texts.exporting} share={progress} />}
+      {bar}
       <Button label={texts.export} onPress={exportBackup} />
     </>
   );

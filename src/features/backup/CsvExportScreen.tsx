@@ -8,6 +8,7 @@ import { useActiveVehicle, useSession } from '@/state/session';
 import { useStore } from '@/state/store';
 import { Button } from '@/ui/Button';
 import { Group, Section } from '@/ui/Card';
+import { useProgress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { Select } from '@/ui/Select';
 
@@ -19,10 +20,23 @@ export function CsvExportScreen(): ReactNode {
   const { vehicles } = useSession();
   const [vehicleId, setVehicleId] = useState<string | null>(useActiveVehicle().id);
   const one = vehicles.find(({ id }) => id === vehicleId);
+  const [bar, track] = useProgress();
   const exportCsv = (): Promise<void> =>
-    shareDocument(csvDocument(store, one ? [one] : vehicles, locale, one?.name ?? terms.appName));
+    track(texts.csv, (report) =>
+      shareDocument(
+        csvDocument(store, one ? [one] : vehicles, locale, one?.name ?? terms.appName, report),
+      ),
+    );
   return (
-    <Screen title={texts.csv} footer={<Button label={texts.csv} onPress={exportCsv} />}>
+    <Screen
+      title={texts.csv}
+      footer={
+        <>
+          {bar}
+          <Button label={texts.csv} onPress={exportCsv} />
+        </>
+      }
+    >
       <Section note={texts.csvHint}>
         <Group>
           <Select

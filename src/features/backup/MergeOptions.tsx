@@ -1,4 +1,5 @@
-import { type ReactNode, useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useId } from 'react';
 import { restoredRows } from '@/data/restore';
 import { type MergeChoices, PLAIN_MERGE } from '@/domain/merge/merge';
 import type { Twin } from '@/domain/merge/twins';
@@ -18,18 +19,29 @@ interface Props {
   onChange: (value: MergeChoices) => void;
 }
 
+/** How many rows each of the two choices would save. */
+async function countDeletions(mine: Snapshot, backup: Backup): Promise<number[]> {
+  if (mine.Tombstone.length + backup.rows.Tombstone.length === 0) return [];
+  const size = async (choices: Partial<MergeChoices>): Promise<number> => {
+    const merged = await restoredRows(mine, backup, { ...PLAIN_MERGE, ...choices });
+    return RECORD_TABLES.reduce((sum, table) => sum + merged[table].length, 0);
+  };
+  const plain = await size({});
+  return [
+    (await size({ keepDeletedThere: true })) - plain,
+    (await size({ bringBackDeletedHere: true })) - plain,
+  ];
+}
+
 export function MergeOptions({ mine, backup, twins, value, onChange }: Props): ReactNode {
   const texts = useTexts(backupTexts);
-  const [deletedThere = 0, deletedHere = 0] = useMemo(() => {
-    const size = (choices: Partial<MergeChoices>): number => {
-      const merged = restoredRows(mine, backup, { ...PLAIN_MERGE, ...choices });
-      return RECORD_TABLES.reduce((sum, table) => sum + merged[table].length, 0);
-    };
-    if (mine.Tombstone.length + backup.rows.Tombstone.length === 0) return [];
-    const plain = size({});
-    return [size({ keepDeletedThere: true }) - plain, size({ bringBackDeletedHere: true }) - plain];
-  }, [mine, backup]);
-
+  const [deletedThere = 0, deletedHere = 0] =
+    useQuery({
+      queryKey: ['mergeDeletions', useId()],
+      queryFn: () => countDeletions(mine, backup),
+      staleTime: 'static',
+      gcTime: 0,
+    }).data ?? [];
   return (
     <>
       {twins.map((twin) => (

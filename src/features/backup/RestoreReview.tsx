@@ -1,4 +1,5 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type ReactNode, useId, useState } from 'react';
 import { currenciesDiffer, restoreBackup, restoredRows, type RestoreMode } from '@/data/restore';
 import { changesBetween } from '@/domain/merge/changes';
 import { type MergeChoices, PLAIN_MERGE } from '@/domain/merge/merge';
@@ -15,7 +16,8 @@ import { Button } from '@/ui/Button';
 import { Group, Section } from '@/ui/Card';
 import { useDialogs } from '@/ui/dialogs';
 import { ListRow } from '@/ui/ListRow';
-import { Progress } from '@/ui/Progress';
+import { Pending } from '@/ui/Pending';
+import { useProgress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { choicesOf, Segmented } from '@/ui/Segmented';
 import { Table } from '@/ui/Table';
@@ -38,16 +40,24 @@ export function RestoreReview({ file, backup, mine }: Picked): ReactNode {
   const [twins] = useState(() => findTwins(mine, rows));
   const [way, setWay] = useState<'merge' | 'replace'>(isEmpty ? 'replace' : 'merge');
   const [choices, setChoices] = useState<MergeChoices>({ ...PLAIN_MERGE, same: twins });
-  const [progress, setProgress] = useState<number | null>(null);
+  const [bar, track] = useProgress();
   const mode: RestoreMode = way === 'replace' ? way : choices;
   const isRefused = way === 'merge' && currenciesDiffer(mine, rows);
-  const changes = useMemo(
-    () =>
-      (isRefused || isEmpty ? [] : changesBetween(mine, restoredRows(mine, backup, mode))).filter(
+  const planned = useQuery({
+    queryKey: ['restoreChanges', useId(), mode],
+    queryFn: async () => {
+      if (isRefused || isEmpty) return [];
+      const all = await changesBetween(mine, await restoredRows(mine, backup, mode));
+      return all.filter(
         ({ added, changed, deleted }) => added.length + changed.length + deleted.length > 0,
-      ),
-    [mine, backup, mode, isRefused, isEmpty],
-  );
+      );
+    },
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+  const changes = planned.data;
   const withoutFile = [...rows.VehiclePhoto, ...rows.Receipt].filter(
     ({ filePath }) => !backup.fileNames.has(filePath),
   ).length;
@@ -60,20 +70,20 @@ export function RestoreReview({ file, backup, mine }: Picked): ReactNode {
       danger: true,
     };
     if (way === 'replace' && !isEmpty && !(await confirm(question))) return;
-    setProgress(0);
-    await write((store) => restoreBackup(store, { file, backup }, mode, setProgress)).finally(() =>
-      setProgress(null),
-    );
+    await track(texts.restoring, (report) => {
+      report(0);
+      return write((store) => restoreBackup(store, { file, backup }, mode, report));
+    });
     notify({ message: way === 'merge' ? texts.merged : texts.restored });
     navigation.popTo('Home', { screen: 'Timeline' });
   };
 
   const footer = (
     <>
-      {progress !== null && <Progress label={texts.restoring} share={progress} />}
+      {bar}
       <Button
         label={isEmpty ? texts.start : texts.modes[way]}
-        disabled={isRefused}
+        disabled={isRefused || !changes || planned.isPlaceholderData}
         onPress={start}
       />
     </>
@@ -126,8 +136,9 @@ export function RestoreReview({ file, backup, mine }: Picked): ReactNode {
           onChange={setChoices}
         />
       )}
-      {!isEmpty && !isRefused && changes.length === 0 && <Banner message={texts.nothingChanges} />}
-      {changes.length > 0 && (
+      {!isEmpty && !isRefused && changes?.length === 0 && <Banner message={texts.nothingChanges} />}
+      {!changes && <Pending read={planned} />}
+      {changes && changes.length > 0 && (
         <Table
           label={texts.onThisDevice}
           narrow

@@ -10,7 +10,7 @@ import { useStore } from '@/state/store';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { Progress } from '@/ui/Progress';
+import { useProgress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { type Picked, RestoreReview } from './RestoreReview';
 
@@ -19,20 +19,18 @@ export function RestoreScreen(): ReactNode {
   const { db } = useStore();
   const [picked, setPicked] = useState<Picked | null>(null);
   const [refusal, setRefusal] = useState<BackupRefusal | null>(null);
-  const [progress, setProgress] = useState<number | null>(null);
+  const [bar, track] = useProgress();
 
   const pick = async (): Promise<void> => {
     const file = await pickDocument();
     if (!file) return;
     try {
       setRefusal(null);
-      const backup = await readBackup(file, { onProgress: setProgress });
+      const backup = await track(texts.checking, (onProgress) => readBackup(file, { onProgress }));
       setPicked({ file, backup, mine: await db.transaction().execute(readSnapshot) });
     } catch (error) {
       if (!(error instanceof BackupRefusal)) throw error;
       setRefusal(error);
-    } finally {
-      setProgress(null);
     }
   };
 
@@ -43,7 +41,7 @@ export function RestoreScreen(): ReactNode {
         {refusal && (
           <Banner tone="danger" message={`${texts.refusal[refusal.reason]} ${texts.unchanged}`} />
         )}
-        {progress !== null && <Progress label={texts.checking} share={progress} />}
+        {bar}
         <Button label={texts.pick} onPress={pick} />
       </EmptyState>
     </Screen>

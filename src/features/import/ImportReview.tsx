@@ -13,7 +13,7 @@ import { useStore, useWrite } from '@/state/store';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Pending } from '@/ui/Pending';
-import { Progress } from '@/ui/Progress';
+import { useProgress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { ColumnMapping } from './ColumnMapping';
 import type { Stored } from './ImportResult';
@@ -38,21 +38,15 @@ export function ImportReview({
   const write = useWrite();
   const [choices, setChoices] = useState<ImportChoices>({ defaultName: terms.vehicle });
   const [revision, setRevision] = useState(0);
-  const [progress, setProgress] = useState<{ label: string; share: number } | null>(null);
+  const [bar, track] = useProgress();
   const choose = (change: Partial<ImportChoices>): void => {
     setChoices({ ...choices, ...change });
     setRevision(revision + 1);
   };
-  const showing = async <Result,>(
-    label: string,
-    work: (report: (share: number) => void) => Promise<Result>,
-  ): Promise<Result> =>
-    work((share) => setProgress({ label, share })).finally(() => setProgress(null));
-
   const planned = useQuery({
     queryKey: ['importPlan', useId(), revision],
     queryFn: ({ signal }) =>
-      showing(texts.reading, (report) => {
+      track(texts.reading, (report) => {
         // A further answer makes this plan out of date, so it stops.
         const pace = pacer((share) => {
           if (signal.aborted) throw new Error('Superseded');
@@ -67,13 +61,12 @@ export function ImportReview({
   });
   const plan = planned.data;
   const start = async (confirmed: ImportPlan): Promise<void> => {
-    const past = await showing(texts.storing, (report) =>
+    const past = await track(texts.storing, (report) =>
       write(() => storeImport(store, confirmed, name, pacer(report))),
     );
     onStored({ past, skipped: confirmed.skipped });
   };
 
-  const bar = progress && <Progress {...progress} />;
   if (!plan)
     return (
       <Screen title={texts.title} footer={bar}>

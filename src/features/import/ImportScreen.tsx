@@ -18,7 +18,7 @@ import { Button } from '@/ui/Button';
 import { Group, Section } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
-import { Progress } from '@/ui/Progress';
+import { useProgress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { ImportResult, type Stored } from './ImportResult';
 import { ImportReview } from './ImportReview';
@@ -31,7 +31,7 @@ export function ImportScreen({ notices }: SlotProps): ReactNode {
   const undo = useUndoImport();
   const earlier = useRead(['imports'], ({ db }) => listImports(db)).data ?? [];
   const [picked, setPicked] = useState<{ name: string; file: ImportFile } | null>(null);
-  const [progress, setProgress] = useState<number | null>(null);
+  const [bar, track] = useProgress();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [stored, setStored] = useState<Stored | null>(null);
 
@@ -44,15 +44,13 @@ export function ImportScreen({ notices }: SlotProps): ReactNode {
     try {
       setRefusal(null);
       checkSize(document.size);
-      setPicked({
-        name: document.name,
-        file: await readImportFile(await document.read(0, document.size), pacer(setProgress)),
-      });
+      const bytes = await document.read(0, document.size);
+      const file = await track(texts.reading, (report) => readImportFile(bytes, pacer(report)));
+      setPicked({ name: document.name, file });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       setRefusal(error);
     } finally {
-      setProgress(null);
       release(document.uri);
     }
   };
@@ -68,7 +66,7 @@ export function ImportScreen({ notices }: SlotProps): ReactNode {
     <Screen title={texts.title}>
       <EmptyState glyph={FileDown} title={texts.pickTitle} message={texts.pickHint}>
         {refusal && <Banner tone="danger" message={texts.refusal[refusal.reason]} />}
-        {progress !== null && <Progress label={texts.reading} share={progress} />}
+        {bar}
         <Button label={texts.pick} onPress={pick} />
       </EmptyState>
       {earlier.length > 0 && (

@@ -22,7 +22,6 @@ import { Columns } from '@/ui/Columns';
 import { DateField } from '@/ui/DateField';
 import { ListRow } from '@/ui/ListRow';
 import { Pending } from '@/ui/Pending';
-import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { Toggle } from '@/ui/Toggle';
 import { type ReportChoices, useReport } from './useReport';
@@ -77,7 +76,7 @@ function ReportForm({ analysis, factors, period }: Props): ReactNode {
 
   const footer = (
     <>
-      {progress !== null && <Progress label={texts.readingReceipts} share={progress} />}
+      {progress}
       {refusal && !errors.from && !errors.to && <Banner tone="warning" message={refusal} />}
       <Button label={texts.create} glyph={FileText} disabled={refusal !== null} onPress={create} />
     </>

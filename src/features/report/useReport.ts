@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { readReceipts } from '@/data/entries';
 import { isImage, readEntryTexts, readReceiptImages } from '@/data/report';
 import type { EmissionFactors } from '@/domain/emissions';
@@ -11,6 +11,7 @@ import { reportTexts } from '@/i18n/texts/report';
 import { printPdf } from '@/platform/print';
 import { useVehicleFormat } from '@/state/session';
 import { useRead, useStore } from '@/state/store';
+import { useProgress } from '@/ui/Progress';
 import { reportFigures } from './reportFigures';
 
 export interface ReportChoices {
@@ -27,8 +28,8 @@ interface Report {
   errors: { from?: string; to?: string };
   /** Why these choices give no report. */
   refusal: string | null;
-  /** The share of the receipts read, while they are being read. */
-  progress: number | null;
+  /** Shows while receipts are being read. */
+  progress: ReactNode;
   create: () => Promise<void>;
 }
 
@@ -44,7 +45,7 @@ export function useReport(
   const texts = useTexts(reportTexts);
   const format = useVehicleFormat(analysis.vehicle);
   const store = useStore();
-  const [progress, setProgress] = useState<number | null>(null);
+  const [progress, track] = useProgress();
   const { from, to, withEntries, withNotes, withReceipts } = choices;
   const [first, last] = [parseLocalTime(from), parseLocalTime(to)];
   const range = useMemo(() => ({ from: first ?? NaN, to: (last ?? NaN) + DAY }), [first, last]);
@@ -71,24 +72,22 @@ export function useReport(
   };
 
   const create = async (): Promise<void> => {
-    try {
-      const receipts = withReceipts ? await readReceipts(store.db, ids()) : [];
-      const images = await readReceiptImages(store, receipts, setProgress);
-      const report = {
-        ...reportFigures(analysis, factors, range, format),
-        analysis,
-        period: { from, to },
-        today: today(store.now()),
-        entries,
-        listsEntries: withEntries,
-        entryTexts: await readEntryTexts(store.db, withEntries && withNotes ? ids() : []),
-        images,
-        receiptsLeftOut: receipts.length - images.length,
-      };
-      await printPdf(vehicleReport(report, format));
-    } finally {
-      setProgress(null);
-    }
+    const receipts = withReceipts ? await readReceipts(store.db, ids()) : [];
+    const images = await track(texts.readingReceipts, (report) =>
+      readReceiptImages(store, receipts, report),
+    );
+    const report = {
+      ...reportFigures(analysis, factors, range, format),
+      analysis,
+      period: { from, to },
+      today: today(store.now()),
+      entries,
+      listsEntries: withEntries,
+      entryTexts: await readEntryTexts(store.db, withEntries && withNotes ? ids() : []),
+      images,
+      receiptsLeftOut: receipts.length - images.length,
+    };
+    await printPdf(vehicleReport(report, format));
   };
   return { entryCount: entries.length, imageCount, errors, refusal: refusal(), progress, create };
 }

@@ -5,7 +5,7 @@ import type { CatalogRecord } from '@/domain/catalog';
 import { useRead, useStore } from '@/state/store';
 
 /** Whoever asks first loads the catalog, and the others wait for that. */
-export function useLoadedCatalog(): UseQueryResult<true> {
+function useLoadedCatalog(): UseQueryResult<true> {
   const { db } = useStore();
   const queryFn = (): Promise<true> => loadCatalog(db, bundledCatalog).then(() => true);
   return useQuery({ queryKey: ['catalog'], queryFn, staleTime: 'static', gcTime: 0 });

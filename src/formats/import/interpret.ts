@@ -1,7 +1,7 @@
 import { isFill } from '@/domain/entry';
 import { type Exact, fraction, round, SCALE, times } from '@/domain/exact';
 import { importKeyOf } from '@/domain/importDuplicates';
-import { mapPaced, type Pace } from '@/domain/pacer';
+import { eachPaced, type Pace } from '@/domain/pacer';
 import {
   DISTANCE_UNITS,
   type DistanceUnit,
@@ -228,9 +228,10 @@ export async function interpret(
       volumeUnit,
       dateOrder: dateOrder ?? 'dmy',
       isElectric: usual.isElectric,
+      now: usual.now,
     };
     for (const one of read.skipped) skipped.push({ ...one, ...sheet });
-    await mapPaced(
+    await eachPaced(
       read.rows,
       pace,
       (row) => {

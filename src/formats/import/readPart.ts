@@ -2,7 +2,7 @@ import type { Amounts } from '@/domain/amounts';
 import { approximate, type Exact, fraction, times } from '@/domain/exact';
 import { median } from '@/domain/figures/median';
 import { fold } from '@/domain/fold';
-import { mapPaced, type Pace } from '@/domain/pacer';
+import { eachPaced, type Pace } from '@/domain/pacer';
 import { headerName } from './sheet/headers';
 import type { Part, Refinement, Role, Row, SkipReason } from './source';
 import { fittingOrders } from './values/dateOrder';
@@ -83,7 +83,7 @@ function dateTextOf({
 function readersOf(all: Refinement[], part: Part): [NumberRole, NumberReader][] {
   const columns = NUMBERS.map((role) => ({
     role,
-    texts: role in part.columns ? all.flatMap((texts) => texts[role] ?? []) : [],
+    texts: role in part.columns ? all.map((texts) => texts[role] ?? '').filter(Boolean) : [],
   })).filter(({ texts }) => texts.length > 0);
   const marks = new Map(columns.map(({ role, texts }) => [role, markOf(texts)]));
   const ofFile = marks.get('total') ?? marks.get('quantity') ?? marks.get('unitPrice') ?? null;
@@ -136,7 +136,8 @@ export async function readPart(
     Role,
     number,
   ][];
-  const all = await mapPaced(part.rows, pace, (row) => textsOf(row, part, roles), [0, 0.3]);
+  const all: Refinement[] = [];
+  await eachPaced(part.rows, pace, (row) => all.push(textsOf(row, part, roles)), [0, 0.3]);
   const readers = readersOf(all, part);
   const rows: ReadRow[] = [];
   const skipped: ReadPart['skipped'] = [];
@@ -157,7 +158,7 @@ export async function readPart(
     }
     return { line, texts, written, numbers };
   };
-  await mapPaced(
+  await eachPaced(
     part.rows,
     pace,
     (row, index) => {

@@ -42,6 +42,7 @@ export interface Defaults {
   dateOrder: DateOrder;
   /** Whether an amount without a unit is kWh. */
   isElectric: boolean;
+  now: number;
 }
 
 /** An entry in the file's currency, without a vehicle, and with a null fuel where the file names none. */
@@ -186,7 +187,7 @@ export function rowEntry(row: ReadRow, part: Part, defaults: Defaults): RowEntry
   const entry = buildEntry({
     id: '',
     vehicleId: '',
-    updatedAt: 0,
+    updatedAt: defaults.now,
     type,
     dateTime: moment.dateTime,
     utcOffset: moment.utcOffset,

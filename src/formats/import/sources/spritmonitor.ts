@@ -1,4 +1,4 @@
-import { type Source, tableUnder } from '../source';
+import { named, type Source, tableUnder } from '../source';
 
 const FUELS: [fuel: string, codes: number[]][] = [
   ['diesel', [1, 2, 3, 4, 25, 26]],
@@ -9,6 +9,32 @@ const FUELS: [fuel: string, codes: number[]][] = [
   ['adblue', [21]],
 ];
 const [INVALID, PARTIAL, FIRST] = ['0', '2', '3'];
+
+const GERMAN = {
+  date: /^datum$/,
+  odometer: /^km.stand$/,
+  trip: /^teil.km$/,
+  quantity: /^spritmenge$/,
+  total: /^kosten$/,
+  currency: /^w.{1,2}hrung$/,
+  full: /^tankart$/,
+  fuel: /^kraftstoff$/,
+  note: /^bemerkung$/,
+  place: /^tankstelle$/,
+};
+/** By position, since only the first seven English headers are documented. */
+const ENGLISH = {
+  date: 0,
+  odometer: 1,
+  trip: 2,
+  quantity: 3,
+  total: 4,
+  currency: 5,
+  full: 6,
+  fuel: 10,
+  note: 11,
+  place: 16,
+};
 
 export const spritmonitor: Source = {
   id: 'spritmonitor',
@@ -28,10 +54,12 @@ export const spritmonitor: Source = {
           },
         ],
       };
-    const fills = tableUnder(
+    const german = tableUnder(rows, /^(?=.*spritmenge)(?=.*tankart)/);
+    const english = tableUnder(
       rows,
-      /^(datum\|km-stand\|teil-km\|spritmenge\|kosten\|w.{1,2}hrung|date\|odometer\|trip\|quantity\|total price\|currency)\|(tankart|type)/,
+      /^date\|odometer\|trip\|quantity\|total price\|currency\|type/,
     );
+    const fills = german ? named(german, GERMAN) : english && { ...english, columns: ENGLISH };
     return (
       fills && {
         parts: [
@@ -39,19 +67,7 @@ export const spritmonitor: Source = {
             ...fills,
             holds: 'fuel',
             zeroIsNoPrice: true,
-            distanceUnit: /km/i.test(fills.headers[1] ?? '') ? 'km' : undefined,
-            columns: {
-              date: 0,
-              odometer: 1,
-              trip: 2,
-              quantity: 3,
-              total: 4,
-              currency: 5,
-              full: 6,
-              fuel: 10,
-              note: 11,
-              ...(fills.headers.length > 16 && { place: 16 }),
-            },
+            distanceUnit: fills.headers.some((header) => /^km/i.test(header)) ? 'km' : undefined,
             refine: (cell) => ({
               full: cell('full') === PARTIAL ? '0' : '1',
               missed: cell('full') === INVALID || cell('full') === FIRST ? '1' : '0',
