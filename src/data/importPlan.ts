@@ -16,6 +16,7 @@ import {
 } from '@/formats/import/interpret';
 import type { ImportFile } from '@/formats/import/readFile';
 import type { Db } from './database';
+import { readNeighbours } from './entries';
 import { hasAmounts, readSettings } from './settings';
 import type { Store } from './store';
 import { readFactors } from './tariffs';
@@ -93,6 +94,18 @@ function likelyTarget(
   return vehicles.find(isSame) ?? (isOnlyOne ? vehicles.find(takesEnergy) : undefined);
 }
 
+/** Whether the vehicle stood at quite another reading when the middle one of these rows was made. */
+async function contradicts(db: Db, vehicleId: string, rows: FileEntry[]): Promise<boolean> {
+  const read = rows.filter(({ entry }) => entry.odometerKm);
+  const middle = read[read.length >> 1]?.entry;
+  if (!middle?.odometerKm) return false;
+  const { previous, next } = await readNeighbours(db, { ...middle, vehicleId });
+  return (
+    (previous?.odometerKm ?? 0) > middle.odometerKm * 1.1 ||
+    (next?.odometerKm ?? Infinity) < middle.odometerKm / 1.1
+  );
+}
+
 /** What an import would do. It stores nothing. */
 export async function planImport(
   { db, now }: Pick<Store, 'db' | 'now'>,
@@ -154,10 +167,13 @@ export async function planImport(
     const answered = Object.hasOwn(choices.targets ?? {}, nameInFile)
       ? choices.targets?.[nameInFile]
       : undefined;
-    const target =
-      answered ??
-      likelyTarget(candidates, found, groups.size === 1, drive !== null)?.id ??
-      NEW_VEHICLE;
+    const likely = likelyTarget(candidates, found, groups.size === 1, drive !== null);
+    const isOtherCar =
+      likely &&
+      nameInFile !== '' &&
+      fold(likely.name) !== fold(name) &&
+      (await contradicts(db, likely.id, own));
+    const target = answered ?? (likely && !isOtherCar ? likely.id : NEW_VEHICLE);
     const existing = vehicles.find(({ id }) => id === target);
     // The owner's own values stand, and no file archives a vehicle that is in use.
     const gaps = Object.entries(details).filter(

@@ -1,6 +1,8 @@
 import { strToU8, zipSync } from 'fflate';
 import { APP_EXPORTS } from '@test/appExports';
 import { importFile } from '@test/importing';
+import { anEntry, aVehicle } from '@test/records';
+import { openTestStore } from '@test/store';
 
 const EXPECTED: Record<
   keyof typeof APP_EXPORTS,
@@ -123,4 +125,15 @@ test('a Spritmonitor file keeps its partial fills when its columns are rearrange
     .split('\n')
     .map((line) => line.split(';').reverse().join(';'));
   expect((await importFile(reversed.join('\n'))).lines).toEqual(EXPECTED.spritmonitor[1]);
+});
+
+test.each([
+  [50_000, 'car'],
+  [9_000, 'new'],
+])('a file of another name, before a log that starts at %i km, goes to %s', async (km, target) => {
+  const store = await openTestStore({
+    Vehicle: [aVehicle()],
+    Entry: [anEntry({ day: '2026-06-01', km })],
+  });
+  expect((await importFile(APP_EXPORTS.fuelio, {}, store)).shares).toMatchObject([{ target }]);
 });

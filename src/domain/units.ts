@@ -88,3 +88,12 @@ export function economyIn(per100Km: number, unit: EconomyUnit): number {
       return per100Km;
   }
 }
+
+/** Those who drive miles read their tyres in psi. The size is in bar, which is what is stored. */
+export function pressureUnit({ distanceUnit }: Units): { symbol: string; size: number } {
+  return distanceUnit === 'mi' ? { symbol: 'psi', size: 0.0689475729 } : { symbol: 'bar', size: 1 };
+}
+
+export function pressureIn(bar: number | null, units: Units): number | null {
+  return bar && Number((bar / pressureUnit(units).size).toFixed(2));
+}

@@ -138,6 +138,12 @@ export class Format {
     return localTime === null ? day : this.date(localTime);
   }
 
+  /** Takes HH:mm. */
+  clock(clock: string): string {
+    const localTime = parseLocalTime('2000-01-01', clock);
+    return localTime === null ? clock : this.date(localTime, 'time');
+  }
+
   /** Takes a month as `monthOf` gives it. */
   month(month: number): string {
     return this.date(monthRange(month).from, 'month');

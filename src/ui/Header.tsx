@@ -21,7 +21,7 @@ export function Header({ title, isTab, actions }: HeaderProps): ReactNode {
   return (
     <Row gap="xs" style={[styles.header, isTab && styles.tab]}>
       {!isTab && <BackButton />}
-      <Row grow>
+      <Row grow style={!actions && styles.alone}>
         {typeof title === 'string' ? (
           <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
             {title}
@@ -43,5 +43,6 @@ function BackButton(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: space.xs },
+  alone: { paddingRight: space.m },
   tab: { paddingLeft: space.l },
 });

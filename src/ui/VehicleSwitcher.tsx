@@ -32,6 +32,7 @@ export function VehicleSwitcher({
 }: Props): ReactNode {
   const texts = useTexts(commonTexts);
   const [isOpen, setOpen] = useState(false);
+  const isLargeText = useTextScale() > 1.3;
   const name = vehicles.find(({ id }) => id === activeId)?.name ?? '';
   const leaveFor = (action: () => void) => (): void => {
     setOpen(false);
@@ -44,7 +45,7 @@ export function VehicleSwitcher({
         onPress={() => setOpen(true)}
         style={styles.title}
       >
-        <Text variant="title" numberOfLines={useTextScale() > 1 ? undefined : 1}>
+        <Text variant={isLargeText ? 'heading' : 'title'} numberOfLines={isLargeText ? 3 : 1}>
           {name}
         </Text>
         <Icon glyph={ChevronDown} color="accent" />

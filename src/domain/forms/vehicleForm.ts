@@ -2,7 +2,14 @@ import type { Attachment } from '../attachment';
 import type { DrivingFuel } from '../entry';
 import { approximate } from '../exact';
 import { LIMITS } from '../limits';
-import { type DistanceUnit, storeQuantity, type VolumeUnit } from '../units';
+import {
+  type DistanceUnit,
+  pressureIn,
+  pressureUnit,
+  storeQuantity,
+  type Units,
+  type VolumeUnit,
+} from '../units';
 import { buildVehicle, burnsFuel, type Powertrain, takesCharge, type Vehicle } from '../vehicle';
 import { FieldReader } from './FieldReader';
 import type { FieldText } from './fieldText';
@@ -42,7 +49,7 @@ export function vehicleToForm(
   vehicle: Vehicle,
   photos: Attachment[],
   write: FieldText,
-  volume: VolumeUnit,
+  units: Units,
 ): VehicleForm {
   const { tires } = vehicle;
   return {
@@ -59,32 +66,29 @@ export function vehicleToForm(
     plate: vehicle.plate ?? '',
     firstRegistration: vehicle.firstRegistration ?? '',
     acquired: vehicle.acquired ?? '',
-    tank: write.quantity(vehicle.tankL, volume),
+    tank: write.quantity(vehicle.tankL, units.volumeUnit),
     battery: write.quantity(vehicle.batteryKWh, 'kWh'),
     summerSize: tires.summerSize ?? '',
     winterSize: tires.winterSize ?? '',
     allSeasonSize: tires.allSeasonSize ?? '',
-    pressure: write.number(tires.pressureBar),
-    winterPressure: write.number(tires.winterPressureBar),
+    pressure: write.number(pressureIn(tires.pressureBar, units)),
+    winterPressure: write.number(pressureIn(tires.winterPressureBar, units)),
     purchasePrice: write.money(vehicle.purchasePrice),
     currentValue: write.money(vehicle.currentValue),
     soldOn: vehicle.soldOn ?? '',
   };
 }
 
-export function parseVehicleForm(
-  form: VehicleForm,
-  base: Vehicle,
-  volume: VolumeUnit,
-): Parsed<Vehicle> {
+export function parseVehicleForm(form: VehicleForm, base: Vehicle, units: Units): Parsed<Vehicle> {
   const read = new FieldReader<TextName>(form);
   const capacity = (name: TextName, unit: VolumeUnit | 'kWh'): number | null => {
     const value = read.quantity(name, unit);
     return (value && storeQuantity(value, unit)) || null;
   };
   const pressure = (name: TextName): number | null => {
-    const value = read.number(name, { whenBothFit: 'decimals', most: MOST_BAR });
-    return value && approximate(value);
+    const { size } = pressureUnit(units);
+    const value = read.number(name, { whenBothFit: 'decimals', most: MOST_BAR / size });
+    return value && approximate(value) * size;
   };
 
   const [make, model] = [read.text('make'), read.text('model')];
@@ -108,7 +112,7 @@ export function parseVehicleForm(
     plate: read.text('plate'),
     firstRegistration: read.day('firstRegistration', LIMITS.firstVehicleYear),
     acquired,
-    tankL: burnsFuel(form) ? capacity('tank', volume) : null,
+    tankL: burnsFuel(form) ? capacity('tank', units.volumeUnit) : null,
     batteryKWh: takesCharge(form) ? capacity('battery', 'kWh') : null,
     tires: {
       summerSize: read.text('summerSize'),

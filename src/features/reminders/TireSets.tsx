@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { TIRE_SETS } from '@/domain/entry';
 import type { Analysis } from '@/domain/figures/analysis';
 import { tireUseOf } from '@/domain/figures/tireSets';
-import { useTexts } from '@/i18n/context';
+import { pressureIn, pressureUnit } from '@/domain/units';
+import { useFormat, useTexts } from '@/i18n/context';
 import type { Format } from '@/i18n/format';
 import { planningTexts } from '@/i18n/texts/planning';
 import { termTexts } from '@/i18n/texts/terms';
@@ -12,6 +13,7 @@ import { ListRow } from '@/ui/ListRow';
 export function TireSets({ analysis, format }: { analysis: Analysis; format: Format }): ReactNode {
   const texts = useTexts(planningTexts);
   const terms = useTexts(termTexts);
+  const { units } = useFormat().locale;
   const use = tireUseOf(analysis);
   if (!use) return null;
   const { tires } = analysis.vehicle;
@@ -30,7 +32,8 @@ export function TireSets({ analysis, format }: { analysis: Analysis; format: For
               detail={[
                 isOn && texts.fitted(format.date(use.since)),
                 tires[`${set}Size`],
-                bar && `${format.number(bar, 2, 1)}\u00A0bar`,
+                bar &&
+                  `${format.number(pressureIn(bar, units) ?? 0, 2)}\u00A0${pressureUnit(units).symbol}`,
               ]
                 .filter(Boolean)
                 .join(' · ')}

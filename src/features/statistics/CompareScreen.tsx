@@ -77,7 +77,7 @@ function Comparison({
       .flatMap(({ energy, consumption, estimate }) => {
         const figure = consumption ?? estimate;
         return figure
-          ? `${estimate ? '≈ ' : ''}${format.economy(figure.per100Km, unitOf(energy))}`
+          ? `${estimate ? '≈ ' : ''}${format.economyNumber(figure.per100Km, unitOf(energy))} ${format.economySymbol(unitOf(energy))}`
           : [];
       })
       .join('\n'),

@@ -17,6 +17,21 @@ import { Touchable } from '@/ui/Touchable';
 import type { ChosenRange } from './useRange';
 import type { Figures } from './WithFigures';
 
+/** A long unit is set smaller, and can move to a line of its own. */
+function Figure({ value, amount }: FigureCard): ReactNode {
+  const [, number, unit] = /^(.*?\d)\s(\S+\/100\skm)$/.exec(value) ?? [];
+  return (
+    <Text variant={amount === null ? 'body' : 'heading'}>
+      {number ? `${number} ` : value}
+      {unit ? (
+        <Text variant="caption" bold>
+          {unit}
+        </Text>
+      ) : null}
+    </Text>
+  );
+}
+
 export function FigureCards(props: Figures & ChosenRange & { compares: boolean }): ReactNode {
   const { analysis, factors, format, range, today, compares } = props;
   const texts = useTexts(statisticsTexts);
@@ -63,7 +78,7 @@ export function FigureCards(props: Figures & ChosenRange & { compares: boolean }
                 </Text>
                 <Icon glyph={ChevronRight} color="outline" size={16} />
               </Row>
-              <Text variant={card.amount === null ? 'body' : 'heading'}>{card.value}</Text>
+              <Figure {...card} />
               {compares && (
                 <Text variant="caption" color="accent" bold>
                   {changeOf(card)}

@@ -47,7 +47,7 @@ function Power({ analysis, factors, format, range }: Figures & ChosenRange): Rea
   // Closed spans where there are any, since they leave out the opening fill.
   const shares = energies.map(({ energy, cost, costPerKm }) => ({
     energy,
-    cents: (costPerKm ?? perKm(cost, distance) ?? 0) * hundred * SCALE.money,
+    cents: Math.round((costPerKm ?? perKm(cost, distance) ?? 0) * hundred * SCALE.money),
   }));
   const sum = shares.reduce((all, { cents }) => all + cents, 0);
   const allPower = sources.reduce((all, { quantity }) => all + quantity, 0);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { VehicleForm } from '@/domain/forms/vehicleForm';
-import { DISTANCE_UNITS } from '@/domain/units';
+import { DISTANCE_UNITS, pressureUnit } from '@/domain/units';
 import { useFormat, useTexts } from '@/i18n/context';
 import { termTexts } from '@/i18n/texts/terms';
 import { vehicleTexts } from '@/i18n/texts/vehicles';
@@ -31,7 +31,9 @@ export function VehicleDetails(props: { form: Form<VehicleForm>; startsOpen: boo
   const { bind, values, errorOf } = props.form;
   const texts = useTexts(vehicleTexts);
   const terms = useTexts(termTexts);
-  const currency = useFormat().currencySymbol();
+  const format = useFormat();
+  const currency = format.currencySymbol();
+  const pressure = pressureUnit(format.locale.units).symbol;
   const units = [
     { value: null, label: texts.asInSettings },
     ...choicesOf(DISTANCE_UNITS, terms.unit),
@@ -49,11 +51,11 @@ export function VehicleDetails(props: { form: Form<VehicleForm>; startsOpen: boo
       <Section title={texts.tires}>
         <Columns>
           <Field label={texts.summerSize} {...bind('summerSize')} />
-          <Field label={texts.pressure} unit="bar" {...bind('pressure')} />
+          <Field label={texts.pressure} unit={pressure} {...bind('pressure')} />
         </Columns>
         <Columns>
           <Field label={texts.winterSize} {...bind('winterSize')} />
-          <Field label={texts.winterPressure} unit="bar" {...bind('winterPressure')} />
+          <Field label={texts.winterPressure} unit={pressure} {...bind('winterPressure')} />
         </Columns>
         <Field label={texts.allSeasonSize} {...bind('allSeasonSize')} />
       </Section>

@@ -55,11 +55,11 @@ function VehicleEditor({
     buildVehicle({ id: newId(), name: '', powertrain: 'petrol', createdAt: now() }),
   );
   const base = stored ?? blank;
-  const { volumeUnit } = format.locale.units;
+  const { units } = format.locale;
 
   const form: Form<VehicleForm> = useTextForm<VehicleForm, Vehicle>({
-    initial: vehicleToForm(base, photos, format.field, volumeUnit),
-    parse: (values) => parseVehicleForm(values, base, volumeUnit),
+    initial: vehicleToForm(base, photos, format.field, units),
+    parse: (values) => parseVehicleForm(values, base, units),
     save: (vehicle): Promise<void> =>
       write(async (store) => {
         await saveVehicle(store, vehicle, values.photos);
