@@ -26,10 +26,13 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
         const resolve = (index: number): void => settle(question.answers[index]?.value ?? null);
         setQuestions((open) => [...open, { ...question, resolve }]);
       });
+    const confirm: Dialogs['confirm'] = async ({ action, danger, ...question }) =>
+      (await ask({ ...question, answers: [{ label: action, value: true, danger }] })) ?? false;
     return {
       ask,
-      confirm: async ({ action, danger, ...question }) =>
-        (await ask({ ...question, answers: [{ label: action, value: true, danger }] })) ?? false,
+      confirm,
+      confirmDelete: (title, message) =>
+        confirm({ title, message, action: commonTexts[language].delete, danger: true }),
       notify: setNotice,
       showFailure(error) {
         const { failedTitle: title, ok: dismiss } = commonTexts[language];

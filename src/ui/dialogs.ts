@@ -22,6 +22,7 @@ export interface Dialogs {
   confirm: (
     question: Omit<Question<never>, 'answers'> & { action: string; danger?: boolean },
   ) => Promise<boolean>;
+  confirmDelete: (title: string, message?: string) => Promise<boolean>;
   /** A short line at the bottom that goes away by itself. */
   notify: (notice: Notice) => void;
   showFailure: (error: unknown) => void;

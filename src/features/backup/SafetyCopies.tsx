@@ -10,7 +10,6 @@ import {
 import { localTimeAt } from '@/domain/time';
 import { useFormat, useTexts } from '@/i18n/context';
 import { backupTexts } from '@/i18n/texts/backup';
-import { commonTexts } from '@/i18n/texts/common';
 import { useRead, useWrite } from '@/state/store';
 import { Group, Section } from '@/ui/Card';
 import { useDialogs } from '@/ui/dialogs';
@@ -18,10 +17,9 @@ import { ListRow } from '@/ui/ListRow';
 
 export function SafetyCopies(): ReactNode {
   const texts = useTexts(backupTexts);
-  const common = useTexts(commonTexts);
   const format = useFormat();
   const write = useWrite();
-  const { confirm, notify } = useDialogs();
+  const { confirm, confirmDelete, notify } = useDialogs();
   const { data } = useRead(['safetyCopies'], async (store) => ({
     copies: await listSafetyCopies(store.db),
     bytes: await safetyCopyBytes(store),
@@ -42,8 +40,7 @@ export function SafetyCopies(): ReactNode {
     notify({ message: texts.returned });
   };
   const free = async (): Promise<void> => {
-    if (await confirm({ title: texts.freeTitle, action: common.delete, danger: true }))
-      await write(deleteSafetyCopies, { leavesLog: true });
+    if (await confirmDelete(texts.freeTitle)) await write(deleteSafetyCopies, { leavesLog: true });
   };
   return (
     <Section title={texts.copies} note={texts.copiesNote}>

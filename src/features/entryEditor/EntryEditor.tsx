@@ -48,7 +48,7 @@ export function EntryEditor({ vehicle, opened }: { vehicle: Vehicle; opened: Ope
   const store = useStore();
   const write = useWrite();
   const deleteEntries = useDeleteEntries();
-  const { confirm, notify, showFailure } = useDialogs();
+  const { confirm, confirmDelete, notify, showFailure } = useDialogs();
   const firstAmount = useRef<FieldHandle>(null);
   const [lastReading, setLastReading] = useState(opened.lastReading);
   const context: EntryContext = {
@@ -125,7 +125,7 @@ export function EntryEditor({ vehicle, opened }: { vehicle: Vehicle; opened: Ope
       form.change(changeType(values, type, context));
   };
   const remove = async (): Promise<void> => {
-    if (!(await confirm({ title: texts.deleteTitle, action: common.delete, danger: true }))) return;
+    if (!(await confirmDelete(texts.deleteTitle))) return;
     await draft.closeWith(async () => {
       await discardDraft(store, base.id);
       notify(await deleteEntries([base.id]));

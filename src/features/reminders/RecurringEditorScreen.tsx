@@ -41,7 +41,7 @@ function RecurringEditor({ stored }: { stored: RecurringCost | undefined }): Rea
   const format = useFormat();
   const store = useStore();
   const write = useWrite();
-  const { confirm } = useDialogs();
+  const { confirmDelete } = useDialogs();
   const [blank] = useState({ id: store.newId(), vehicleId: useActiveVehicle().id });
   const day = today(store.now());
   const form = useTextForm<RecurringForm, RecurringCost>({
@@ -58,15 +58,7 @@ function RecurringEditor({ stored }: { stored: RecurringCost | undefined }): Rea
     save: (cost) => write(() => saveRecurringCost(store, cost)),
   });
   const remove = async ({ id }: RecurringCost): Promise<void> => {
-    if (
-      !(await confirm({
-        title: texts.deleteTitle,
-        message: texts.deleteMessage,
-        action: common.delete,
-        danger: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(texts.deleteTitle, texts.deleteMessage))) return;
     await write(() => deleteRecurringCost(store, id), { leavesLog: true });
     form.finish();
   };

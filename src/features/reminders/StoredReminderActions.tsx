@@ -32,7 +32,7 @@ export function StoredReminderActions({ due, vehicle, isEdited, onFinished }: Pr
   const common = useTexts(commonTexts);
   const store = useStore();
   const write = useWrite();
-  const { confirm, notify } = useDialogs();
+  const { confirmDelete, notify } = useDialogs();
   const { markDone, snooze } = useReminderActions(vehicle);
 
   const addToCalendar = (): Promise<void> => {
@@ -49,7 +49,7 @@ export function StoredReminderActions({ due, vehicle, isEdited, onFinished }: Pr
     });
   };
   const remove = async (): Promise<void> => {
-    if (!(await confirm({ title: texts.deleteTitle, action: common.delete, danger: true }))) return;
+    if (!(await confirmDelete(texts.deleteTitle))) return;
     await write(() => deleteReminder(store, reminder.id), { leavesLog: true });
     onFinished();
     const onPress = (): Promise<void> =>

@@ -38,7 +38,7 @@ function TariffEditor({ stored }: { stored: Tariff | undefined }): ReactNode {
   const common = useTexts(commonTexts);
   const format = useFormat();
   const write = useWrite();
-  const { confirm } = useDialogs();
+  const { confirmDelete } = useDialogs();
   const [id] = useState(useStore().newId);
 
   const base: Tariff = stored ?? {
@@ -72,15 +72,7 @@ function TariffEditor({ stored }: { stored: Tariff | undefined }): ReactNode {
     save: (tariff) => write((store) => saveTariff(store, tariff), { leavesLog: true }),
   });
   const remove = async (): Promise<void> => {
-    if (
-      !(await confirm({
-        title: texts.deleteTitle,
-        message: texts.deleteMessage,
-        action: common.delete,
-        danger: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(texts.deleteTitle, texts.deleteMessage))) return;
     await write((store) => deleteTariff(store, base.id));
     form.finish();
   };

@@ -29,7 +29,7 @@ export function SelectionActions({
   const common = useTexts(commonTexts);
   const write = useWrite();
   const deleteEntries = useDeleteEntries();
-  const { confirm, notify } = useDialogs();
+  const { confirm, confirmDelete, notify } = useDialogs();
   const others = useSession().vehicles.filter(({ id }) => id !== vehicle.id);
   const [sheet, setSheet] = useState<'move' | 'type' | null>(null);
   const disabled = ids.length === 0;
@@ -68,14 +68,7 @@ export function SelectionActions({
     );
   };
   const remove = async (): Promise<void> => {
-    if (
-      !(await confirm({
-        title: texts.deleteSeveral(terms.entries(ids.length)),
-        action: common.delete,
-        danger: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(texts.deleteSeveral(terms.entries(ids.length))))) return;
     notify(await deleteEntries(ids));
     onDone();
   };
