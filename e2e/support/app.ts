@@ -89,9 +89,8 @@ export class App {
   }
 
   async download(button: Name): Promise<Buffer> {
-    const download = this.page.waitForEvent('download');
-    await this.press(button);
-    return readFile(await (await download).path());
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.press(button)]);
+    return readFile(await download.path());
   }
 
   /** Presses a button that opens the file chooser, and answers it. */
@@ -101,8 +100,10 @@ export class App {
     content: string | Buffer,
     mimeType = 'text/plain',
   ): Promise<void> {
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.press(button);
-    await (await chooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.press(button),
+    ]);
+    await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
   }
 }

@@ -27,10 +27,10 @@ export async function eachPage<Table extends OwnTable>(
   const columns = (await columnsOf(db, table)).filter(
     (name) => table !== 'Settings' || name !== 'id',
   );
-  const values = sql.join(columns.map((name) => sql.id(name)));
+  const values = sql.join(columns.flatMap((name) => [sql.lit(name), sql.id(name)]));
   const readPage = (after: number) =>
     sql<{ packed: string; last: number; count: number }>`
-    select json_group_array(json_array(${values})) as packed, max(position) as last, count(*) as count
+    select json_group_array(json_object(${values})) as packed, max(position) as last, count(*) as count
     from (select rowid as position, * from ${sql.id(table)} where rowid > ${after}
       order by rowid limit ${PAGE_ROWS})`.execute(db);
   for (let next = readPage(0); ;) {
@@ -38,11 +38,7 @@ export async function eachPage<Table extends OwnTable>(
     if (!page?.count) return;
     // SQLite reads the next page while this one is being taken.
     if (page.count === PAGE_ROWS) await started((next = readPage(page.last)));
-    const unpacked = (JSON.parse(page.packed) as unknown[][]).map((cells) => {
-      const row: Record<string, unknown> = {};
-      columns.forEach((name, index) => (row[name] = cells[index]));
-      return decodeRow(row);
-    });
+    const unpacked = (JSON.parse(page.packed) as Record<string, unknown>[]).map(decodeRow);
     await take(unpacked as unknown as OwnTables[Table][]);
     if (unpacked.length < PAGE_ROWS) return;
   }

@@ -1,7 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type * as Phone from './documents';
+import type { Chunk } from './documents.types';
 import { safeFileName } from './fileName';
 
+const BLOB_LENGTH = 4e6;
 const DOWNLOAD_MS = 60_000;
 
 export const pickDocument: typeof Phone.pickDocument = async (type = ['*/*']) => {
@@ -19,12 +21,18 @@ export const pickDocument: typeof Phone.pickDocument = async (type = ['*/*']) =>
 export const shareDocument: typeof Phone.shareDocument = async ({ name, mime, write }) => {
   // The browser keeps blobs outside the page's memory, and on disk once they are large.
   const parts: Blob[] = [];
-  const encoder = new TextEncoder();
+  let pending: Chunk[] = [];
+  let length = 0;
   await write((chunk) => {
-    parts.push(new Blob([typeof chunk === 'string' ? encoder.encode(chunk) : chunk]));
+    pending.push(chunk);
+    // Each blob costs a call to another process.
+    if ((length += chunk.length) > BLOB_LENGTH) {
+      parts.push(new Blob(pending));
+      [pending, length] = [[], 0];
+    }
     return Promise.resolve();
   });
-  const href = URL.createObjectURL(new Blob(parts, { type: mime }));
+  const href = URL.createObjectURL(new Blob([...parts, ...pending], { type: mime }));
   Object.assign(document.createElement('a'), { href, download: safeFileName(name) }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
 };

@@ -8,7 +8,8 @@ export const printPdf: PrintPdf = async ({ name, html }) => {
   const frame = Object.assign(document.createElement('iframe'), {
     id: FRAME_ID,
     title: name,
-    srcdoc: html,
+    // Laying out a long report for a screen that nobody sees would take seconds.
+    srcdoc: html.replace('</head>', '<style media="screen">body { display: none }</style>$&'),
     tabIndex: -1,
     ariaHidden: 'true',
   });
