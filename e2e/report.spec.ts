@@ -10,6 +10,7 @@ const MARKUP = `<img src=x onerror="alert('x')"> </style> & <b>`;
 async function printed(page: Page): Promise<Page> {
   const html = await page.locator('iframe').getAttribute('srcdoc');
   const paper = await page.context().newPage();
+  await paper.emulateMedia({ media: 'print' });
   await paper.setContent(html!);
   return paper;
 }

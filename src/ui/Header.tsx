@@ -23,7 +23,7 @@ export function Header({ title, isTab, actions }: HeaderProps): ReactNode {
       {!isTab && <BackButton />}
       <Row grow style={!actions && styles.alone}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+          <Text role="heading" variant={isTab ? 'title' : 'heading'}>
             {title}
           </Text>
         ) : (
