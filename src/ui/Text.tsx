@@ -20,7 +20,7 @@ const inksOf = (palette: Colors): Record<string, TextStyle> =>
   );
 const inks = { light: inksOf(colors.light), dark: inksOf(colors.dark) };
 const styles = StyleSheet.create({
-  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '600' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },

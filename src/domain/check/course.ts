@@ -1,5 +1,6 @@
 import { energyOf } from '../entry';
 import type { Analysis } from '../figures/analysis';
+import { firstWhere } from '../figures/firstWhere';
 import { median } from '../figures/median';
 import type { Placed } from '../figures/order';
 import { DAY } from '../time';
@@ -98,12 +99,7 @@ export class Course {
 
   /** The trusted stops between which a reading would be in order. */
   around(reading: number): [before: Stop | undefined, after: Stop | undefined] {
-    let [low, high] = [0, this.trusted.length];
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if ((this.trusted[middle]?.reading ?? reading) < reading) low = middle + 1;
-      else high = middle;
-    }
+    const low = firstWhere(this.trusted, (stop) => stop.reading >= reading);
     return [this.trusted[low - 1], this.trusted[low]];
   }
 }

@@ -1,6 +1,7 @@
 import type { Energy } from '../entry';
-import { isWithin, type TimeRange } from '../time';
+import type { TimeRange } from '../time';
 import type { EnergyLog } from './analysis';
+import { firstWhere } from './firstWhere';
 import type { Span, SpanMethod } from './spans';
 
 export interface Consumption {
@@ -18,8 +19,10 @@ export function per100Km({ quantity, distance }: Pick<Span, 'quantity' | 'distan
 }
 
 /** A span belongs to the period in which it closes. */
-export function spansIn(spans: readonly Span[], range: TimeRange): Span[] {
-  return spans.filter(({ closer }) => isWithin(closer.localTime, range));
+export function spansIn(spans: readonly Span[], { from, to }: TimeRange): Span[] {
+  const firstFrom = (time: number): number =>
+    firstWhere(spans, ({ closer }) => closer.localTime >= time);
+  return spans.slice(firstFrom(from), firstFrom(to));
 }
 
 /** Summed quantity over summed distance, never a mean of ratios. Null without a span. */

@@ -1,4 +1,5 @@
 import { addMonths, ALL_TIME, DAY, dayNumberOf, parseLocalTime, type TimeRange } from '../time';
+import { firstWhere } from './firstWhere';
 import type { Placed } from './order';
 
 export const NAMED_RANGES = ['all', 'thisYear', 'last12Months'] as const;
@@ -20,13 +21,7 @@ export function aYearEarlier({ from, to }: TimeRange): TimeRange {
 }
 
 function firstFrom(log: readonly Placed[], time: number): number {
-  let [low, high] = [0, log.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((log[middle]?.localTime ?? time) < time) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return firstWhere(log, ({ localTime }) => localTime >= time);
 }
 
 /** Ranges hold whole days, by which the log is ordered. */

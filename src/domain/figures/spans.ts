@@ -1,4 +1,5 @@
 import { monthOf, monthRange } from '../time';
+import { firstWhere } from './firstWhere';
 import type { Placed } from './order';
 import { isSetAside, isTrusted, type Trusted } from './readings';
 
@@ -152,12 +153,6 @@ function leaveOutSetAside(spans: Span[], setAside: Placed[]): void {
 }
 
 function spanHolding(spans: Span[], reading: number): Span | undefined {
-  let [low, high] = [0, spans.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((spans[middle]?.closer.reading ?? reading) < reading) low = middle + 1;
-    else high = middle;
-  }
-  const span = spans[low];
+  const span = spans[firstWhere(spans, ({ closer }) => closer.reading >= reading)];
   return span && span.opener.reading < reading ? span : undefined;
 }

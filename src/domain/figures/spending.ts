@@ -1,5 +1,14 @@
 import { ENTRY_TYPES, type EntryType } from '../entry';
-import { addMonths, ALL_TIME, DAY, dayNumberOf, isWithin, monthOf, type TimeRange } from '../time';
+import {
+  addMonths,
+  ALL_TIME,
+  DAY,
+  dayNumberOf,
+  isWithin,
+  monthOf,
+  monthRange,
+  type TimeRange,
+} from '../time';
 import type { Placed } from './order';
 
 export const MONTHS_IN = { month: 1, quarter: 3, year: 12 };
@@ -37,11 +46,17 @@ export function spendingBy(
 ): Period[] {
   const length = MONTHS_IN[kind];
   const sums = new Map<number, Period['cents']>();
+  // The log is in order, so an entry mostly lies in the period of the one before it.
+  let period: Period['cents'] = {};
+  let covered: TimeRange = { from: 0, to: 0 };
   const add = (time: number, type: EntryType, cents: number): void => {
     if (!isWithin(time, range)) return;
-    const month = monthOf(time);
-    const period = sums.get(month - (month % length)) ?? {};
-    sums.set(month - (month % length), period);
+    if (!isWithin(time, covered)) {
+      const first = monthOf(time) - (monthOf(time) % length);
+      period = sums.get(first) ?? {};
+      covered = monthRange(first, length);
+      sums.set(first, period);
+    }
     if (cents) period[type] = (period[type] ?? 0) + cents;
   };
   for (const { entry, localTime } of log) {

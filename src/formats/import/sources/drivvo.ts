@@ -36,7 +36,11 @@ function partOf(table: Table, place: (width: number) => Mapping, more: Partial<P
   return {
     // The header is not valid CSV, and comes out short.
     headers: Array.from({ length: width + 2 }, (_, index) => table.headers[index] ?? ''),
-    rows: table.rows.map(({ line, cells }) => ({ line, cells: cells.map(unescaped) })),
+    rows: table.rows.map((row) =>
+      row.cells.some((cell) => cell.includes('%u'))
+        ? { line: row.line, cells: row.cells.map(unescaped) }
+        : row,
+    ),
     columns: { ...Object.fromEntries(columns), ...(isWeb && { vehicle: 0 }) },
     distanceUnit: units.distanceUnit,
     // The web export can say "gal" over litres.
