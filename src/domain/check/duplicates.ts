@@ -3,7 +3,8 @@ import type { Placed } from '../figures/order';
 import { DAY } from '../time';
 import { type Finding, findingAt } from './finding';
 
-const LOOK_BACK = 12;
+/** Entries of the same type. */
+const LOOK_BACK = 6;
 /** The second person may type it the next morning. */
 const LONGEST_APART = 1.5 * DAY;
 /** Metres: the second person may read the odometer only at home. */
@@ -14,8 +15,9 @@ const BRIEF_CHARGE = 2000;
 /** The later of two entries that seem to record the same thing, as typed on two phones. */
 export function findDuplicates(log: readonly Placed[]): Finding[] {
   const findings: Finding[] = [];
-  const kept: Placed[] = [];
+  const keptByType: Partial<Record<LogEntry['type'], Placed[]>> = {};
   for (const placed of log) {
+    const kept = (keptByType[placed.entry.type] ??= []);
     const twin = recentTwin(kept, placed);
     if (twin) {
       const fix = { action: 'mergeInto', entryId: twin.entry.id } as const;
@@ -26,17 +28,24 @@ export function findDuplicates(log: readonly Placed[]): Finding[] {
 }
 
 function recentTwin(earlier: readonly Placed[], placed: Placed): Placed | undefined {
+  const { reading, entry } = placed;
+  const fills = isFill(entry.type);
+  const farthest = 2 * Math.max(SAME_PLACE, entry.quantity ?? 0);
   for (let back = 1; back <= LOOK_BACK; back++) {
     const other = earlier[earlier.length - back];
     if (!other || placed.localTime - other.localTime > LONGEST_APART) break;
-    if (areTwins(other, placed)) return other;
+    // This rules out nearly all, so that a dense log costs no more an entry than a sparse one.
+    const isApart = fills
+      ? reading && other.reading && reading - other.reading > farthest
+      : other.entry.totalCost !== entry.totalCost;
+    if (!isApart && areTwins(other, placed)) return other;
   }
   return undefined;
 }
 
 function areTwins(first: Placed, second: Placed): boolean {
   const [a, b] = [first.entry, second.entry];
-  if (a.type !== b.type || a.fuelType !== b.fuelType || a.monthlyTotal !== b.monthlyTotal) {
+  if (a.fuelType !== b.fuelType || a.monthlyTotal !== b.monthlyTotal) {
     return false;
   }
   if (a.confirmed?.includes('duplicate') || b.confirmed?.includes('duplicate')) return false;
