@@ -11,7 +11,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { ChoiceSheet } from './Select';
 import { Text } from './Text';
-import { useTextScale } from './textScale';
+import { useIsLargeText } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -32,7 +32,7 @@ export function VehicleSwitcher({
 }: Props): ReactNode {
   const texts = useTexts(commonTexts);
   const [isOpen, setOpen] = useState(false);
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useIsLargeText();
   const name = vehicles.find(({ id }) => id === activeId)?.name ?? '';
   const leaveFor = (action: () => void) => (): void => {
     setOpen(false);

@@ -22,6 +22,7 @@ export interface Dialogs {
   confirm: (
     question: Omit<Question<never>, 'answers'> & { action: string; danger?: boolean },
   ) => Promise<boolean>;
+  /** With the red "Delete" as its answer. */
   confirmDelete: (title: string, message?: string) => Promise<boolean>;
   /** A short line at the bottom that goes away by itself. */
   notify: (notice: Notice) => void;

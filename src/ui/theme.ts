@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { type Colors, colors, type Scheme } from '@/theme/colors';
 import { size } from '@/theme/metrics';
+import { useTextScale } from './textScale';
 
 export const SchemeContext = createContext<Scheme>('light');
 
@@ -15,4 +16,9 @@ export function useColors(): Colors {
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wideWindow;
+}
+
+/** From this text size on, a line that would be cut off wraps instead. */
+export function useIsLargeText(): boolean {
+  return useTextScale() > 1.3;
 }

@@ -13,8 +13,7 @@ import { EntryIcon } from '@/ui/EntryIcon';
 import { Icon } from '@/ui/Icon';
 import { Row, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useColors } from '@/ui/theme';
-import { useTextScale } from '@/ui/textScale';
+import { useColors, useIsLargeText } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import type { Remark } from './remarks';
 
@@ -39,7 +38,7 @@ export const EntryRow = memo(function EntryRow({
   const texts = entryTexts[format.locale.language];
   const terms = termTexts[format.locale.language];
   const navigation = useNavigate();
-  const isLargeText = useTextScale() > 1.3;
+  const isLargeText = useIsLargeText();
   const { type, unit, quantity, odometerKm, totalCost } = entry;
   const title = [
     entry.fuelType === 'adblue' ? terms.energy.adblue : terms.entryType[type],
