@@ -74,3 +74,23 @@ test('a second tab waits, and takes over when the first closes', async ({ app, p
   await page.close();
   await expect(second.getByTestId('entry-row')).toHaveCount(3);
 });
+
+test('a digit typed at once is kept, and typing replaces a worked-out total', async ({
+  app,
+  page,
+}) => {
+  await app.open({ Vehicle: [aVehicle()] });
+  await app.press('Fill up');
+  await app.fill({ Quantity: '40' });
+  await app.field('Unit price').evaluate(async (input) => {
+    input.focus();
+    document.execCommand('insertText', false, '1');
+    await new Promise((resume) => setTimeout(resume, 50));
+  });
+  await page.keyboard.type('.8');
+  await expect(app.field('Total')).toHaveValue('72.00');
+
+  await app.field('Total').click();
+  await page.keyboard.type('70');
+  await expect(app.field('Total')).toHaveValue('70');
+});

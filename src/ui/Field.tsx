@@ -1,6 +1,7 @@
 import { type ComponentRef, type ReactNode, type Ref, useId, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { besideControl, controlBox, FieldFrame, type FieldProps } from './FieldFrame';
+import { selectOnFocus } from './selectOnFocus';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { typeStyle } from './typeStyle';
@@ -26,6 +27,7 @@ export function Field(props: Props): ReactNode {
   const [focus, setFocus] = useState<'none' | 'entered' | 'typing'>('none');
   const showsSuggestion = value === '' && Boolean(suggested) && focus !== 'typing';
   const isNumber = unit !== undefined;
+  const enter = (): void => setFocus('entered');
   const webDescription = {
     'aria-invalid': Boolean(error),
     'aria-describedby': error || hint ? messageId : undefined,
@@ -47,14 +49,14 @@ export function Field(props: Props): ReactNode {
           if (focus === 'entered') setFocus('typing');
           onChange(text);
         }}
-        onFocus={() => setFocus('entered')}
+        {...(isNumber ? selectOnFocus(enter) : { onFocus: enter })}
         onBlur={() => setFocus('none')}
         onSubmitEditing={onNext}
         inputMode={isNumber ? 'decimal' : 'text'}
         // iOS number pads get their key only if it is named.
         enterKeyHint={input.multiline ? undefined : onNext ? 'next' : 'done'}
         submitBehavior={onNext ? 'submit' : undefined}
-        selectTextOnFocus={isNumber}
+
         autoComplete="off"
         autoCorrect={Boolean(input.multiline)}
         placeholderTextColor={colors.muted}
