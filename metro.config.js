@@ -9,6 +9,11 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (platform === 'web' && name === '@wuba/react-native-echarts/svgChart') {
     return { type: 'sourceFile', filePath: require.resolve(name).replace(/\.js$/, '.web.js') };
   }
+  // The same icons as plain SVG, which a browser draws much faster than through react-native-svg.
+  if (platform === 'web' && name.startsWith('lucide-react-native/icons/')) {
+    const icon = `lucide-react/dist/esm/icons/${name.split('/').pop()}.mjs`;
+    return context.resolveRequest(context, icon, platform);
+  }
   // jschardet's default build needs Node's zlib, which phones lack too.
   if (name === 'jschardet') {
     return context.resolveRequest(

@@ -51,24 +51,23 @@ test('German text at 200% is not cut off on a small phone', async ({ app, page }
   for (const address of SCREENS) {
     await page.goto(address);
     await settled(page);
-    const texts = await page
-      .locator('[dir=auto]')
-      .filter({ visible: true })
-      .evaluateAll((elements) =>
-        elements
-          .filter((element) => {
-            let scrolls = false;
-            for (let box = element.parentElement; box; box = box.parentElement)
-              scrolls ||= getComputedStyle(box).overflowX === 'auto';
-            const { left, right } = element.getBoundingClientRect();
-            return (
-              (!scrolls && (left < 0 || right > innerWidth + 1)) ||
-              element.scrollWidth > element.clientWidth + 1 ||
-              element.scrollHeight > element.clientHeight + 4
-            );
-          })
-          .map(({ textContent }) => textContent),
-      );
+    const shown = page.locator('//div[text()]').filter({ visible: true });
+    expect(await shown.count()).toBeGreaterThan(1);
+    const texts = await shown.evaluateAll((elements) =>
+      elements
+        .filter((element) => {
+          let scrolls = false;
+          for (let box = element.parentElement; box; box = box.parentElement)
+            scrolls ||= getComputedStyle(box).overflowX === 'auto';
+          const { left, right } = element.getBoundingClientRect();
+          return (
+            (!scrolls && (left < 0 || right > innerWidth + 1)) ||
+            element.scrollWidth > element.clientWidth + 1 ||
+            element.scrollHeight > element.clientHeight + 4
+          );
+        })
+        .map(({ textContent }) => textContent),
+    );
     cut.push(...texts.slice(0, 3).map((text) => `${address} ${text}`));
   }
   expect(cut).toEqual([]);

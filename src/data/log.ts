@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { LogEntry } from '@/domain/entry';
-import { analyseLog, type Analysis } from '@/domain/figures/analysis';
+import { analyseInSteps, type Analysis } from '@/domain/figures/analysis';
+import { runPaced } from '@/domain/pacer';
 import type { Vehicle } from '@/domain/vehicle';
 import { type Db, started } from './database';
 
@@ -88,5 +89,5 @@ export async function readAnalysis(
   vehicle: Vehicle,
   signal?: AbortSignal,
 ): Promise<Analysis> {
-  return analyseLog(vehicle, await readLog(db, vehicle.id, signal));
+  return runPaced(analyseInSteps(vehicle, await readLog(db, vehicle.id, signal)));
 }

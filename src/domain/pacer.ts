@@ -28,3 +28,20 @@ export async function eachPaced<Item>(
       .forEach((item, offset) => visit(item, start + offset));
   }
 }
+
+/** Work that can pause wherever it yields. */
+export type Steps<Result> = Generator<void, Result, void>;
+
+export function runAtOnce<Result>(steps: Steps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+export async function runPaced<Result>(steps: Steps<Result>): Promise<Result> {
+  const pace = pacer();
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    await pace(0);
+  }
+}

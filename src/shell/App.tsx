@@ -10,7 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { readSettings } from '@/data/settings';
 import type { Store } from '@/data/store';
 import { readGarage } from '@/data/vehicles';
-import { type Session, SessionContext } from '@/state/session';
+import { SESSION, type Session, SessionContext } from '@/state/session';
 import { StoreContext } from '@/state/store';
 import { Appearance } from './Appearance';
 import { Navigator } from './Navigator';
@@ -51,7 +51,7 @@ function Start(): ReactNode {
   });
   const store = opening.data;
   const session = useQuery({
-    queryKey: ['session', opening.dataUpdatedAt],
+    queryKey: [SESSION, opening.dataUpdatedAt],
     queryFn: store ? () => readSession(store) : skipToken,
   });
   const failed = [opening, session].find(({ error }) => error);
@@ -61,7 +61,7 @@ function Start(): ReactNode {
       {store && session.data ? (
         <StoreContext value={store}>
           <SessionContext value={session.data}>
-            <Navigator />
+            <Navigator hasVehicle={session.data.active !== null} />
           </SessionContext>
         </StoreContext>
       ) : failed ? (

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { useTexts } from '@/i18n/context';
@@ -11,6 +11,7 @@ import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
 import { useColors, useScheme } from '@/ui/theme';
 import { browserLinking } from './addresses';
+import { Covered, presentation } from './Covered';
 import { CrashGuard } from './CrashGuard';
 import { AfterStart, BackgroundJobs, laterScreen } from './later';
 import { Notices } from './Notices';
@@ -36,9 +37,12 @@ const [screens, vehicleScreens] = [BEFORE_ANY_VEHICLE, OF_A_VEHICLE].map((group)
 const names: string[] = [...BEFORE_ANY_VEHICLE, ...OF_A_VEHICLE];
 const linking = Platform.OS === 'web' ? browserLinking((name) => names.includes(name)) : undefined;
 
+// The same element each time, so that a change of vehicle does not draw the tab bar.
+const tabs = <Tabs />;
+
 function Home(): ReactNode {
   const { active } = useSession();
-  return active ? <Tabs /> : <OnboardingScreen notices={<Notices slot="Onboarding" />} />;
+  return active ? tabs : <OnboardingScreen notices={<Notices slot="Onboarding" />} />;
 }
 
 function Crashed(props: { error: unknown; onRetry: () => void }): ReactNode {
@@ -60,14 +64,19 @@ function Crashed(props: { error: unknown; onRetry: () => void }): ReactNode {
 
 function guarded({ children }: { children: ReactNode }): React.JSX.Element {
   return (
-    <CrashGuard fallback={(error, retry) => <Crashed error={error} onRetry={retry} />}>
-      {children}
-    </CrashGuard>
+    <Covered>
+      <CrashGuard fallback={(error, retry) => <Crashed error={error} onRetry={retry} />}>
+        {children}
+      </CrashGuard>
+    </Covered>
   );
 }
 
-export function Navigator(): ReactNode {
-  const { active } = useSession();
+export const Navigator = memo(function Navigator({
+  hasVehicle,
+}: {
+  hasVehicle: boolean;
+}): ReactNode {
   const { appName } = useTexts(termTexts);
   const colors = useColors();
   const dark = useScheme() === 'dark';
@@ -83,14 +92,14 @@ export function Navigator(): ReactNode {
       linking={linking}
       documentTitle={{ formatter: () => appName }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded}>
+      <Stack.Navigator screenOptions={{ headerShown: false, presentation }} screenLayout={guarded}>
         <Stack.Screen name="Home" component={Home} />
         {screens}
-        {active && vehicleScreens}
+        {hasVehicle && vehicleScreens}
       </Stack.Navigator>
       <AfterStart>
         <BackgroundJobs />
       </AfterStart>
     </NavigationContainer>
   );
-}
+});

@@ -10,6 +10,9 @@ export interface Session extends Garage {
   settings: Settings;
 }
 
+/** The start of the session's key in the cache. */
+export const SESSION = 'session';
+
 export const SessionContext = createContext<Session | null>(null);
 
 export function useSession(): Session {

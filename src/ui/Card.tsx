@@ -1,34 +1,35 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme/metrics';
+import { Box, type BoxProps } from './elements';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useColors } from './theme';
 
-export function Card({ style, ...rest }: ViewProps): ReactNode {
+export function Card({ style, ...rest }: BoxProps): ReactNode {
   const { surface } = useColors();
   return (
-    <View {...rest} style={[styles.card, styles.padded, { backgroundColor: surface }, style]} />
+    <Box {...rest} style={[styles.card, styles.padded, { backgroundColor: surface }, style]} />
   );
 }
 
 /** Rows on one surface, with a line between them. */
-export function Group({ children, ...rest }: ViewProps): ReactNode {
+export function Group({ children, ...rest }: BoxProps): ReactNode {
   const { surface } = useColors();
   return (
-    <View {...rest} style={[styles.card, { backgroundColor: surface }]}>
+    <Box {...rest} style={[styles.card, { backgroundColor: surface }]}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={isValidElement(child) ? child.key : index}>
           {index > 0 && <Separator />}
           {child}
         </Fragment>
       ))}
-    </View>
+    </Box>
   );
 }
 
 function Separator(): ReactNode {
-  return <View style={[styles.separator, { backgroundColor: useColors().separator }]} />;
+  return <Box style={[styles.separator, { backgroundColor: useColors().separator }]} />;
 }
 
 /** A small heading above, and an explanation below. */

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { type EntryColorName, entryColors } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
+import { Box } from './elements';
 import { Text } from './Text';
 import { useColors, useScheme } from './theme';
 import { Touchable } from './Touchable';
@@ -28,14 +29,14 @@ export function Chip({ label, onPress, selected, role, swatch }: Props): ReactNo
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, look]}>
+      <Box style={[styles.chip, look]}>
         {swatch && (
-          <View style={[styles.swatch, { backgroundColor: entryColors[swatch][scheme] }]} />
+          <Box style={[styles.swatch, { backgroundColor: entryColors[swatch][scheme] }]} />
         )}
         <Text variant="caption" bold color={selected ? 'accent' : 'text'}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -58,13 +59,13 @@ export function ChipBar({ children }: { children: ReactNode }): ReactNode {
 /** Chips that wrap onto further lines. With a `radioLabel` they are one choice. */
 export function ChipWrap(props: { children: ReactNode; radioLabel?: string }): ReactNode {
   return (
-    <View
+    <Box
       role={props.radioLabel ? 'radiogroup' : undefined}
       aria-label={props.radioLabel}
       style={styles.wrap}
     >
       {props.children}
-    </View>
+    </Box>
   );
 }
 

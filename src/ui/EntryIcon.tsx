@@ -13,9 +13,10 @@ import SquareParking from 'lucide-react-native/icons/square-parking';
 import Wrench from 'lucide-react-native/icons/wrench';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type EntryColorName, entryColors, inkOn } from '@/theme/colors';
 import { radius, size } from '@/theme/metrics';
+import { Box } from './elements';
 import type { Glyph } from './Icon';
 import { useScheme } from './theme';
 
@@ -40,9 +41,9 @@ export const EntryIcon = memo(function EntryIcon({ type }: { type: EntryColorNam
   const ground = entryColors[type][useScheme()];
   const Shape = entryGlyphs[type];
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: ground }]}>
+    <Box aria-hidden style={[styles.tile, { backgroundColor: ground }]}>
       <Shape color={inkOn(ground)} size={20} />
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme/metrics';
+import { Box } from './elements';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { useColors } from './theme';
@@ -38,12 +39,12 @@ export function FieldFrame({
   };
   return (
     <Stack gap="xs">
-      <View style={[styles.box, box]}>
+      <Box style={[styles.box, box]}>
         <Text aria-hidden variant="caption" color={tone ?? 'muted'} style={styles.label}>
           {label}
         </Text>
         <Row style={styles.content}>{children}</Row>
-      </View>
+      </Box>
       {error || hint ? (
         <Text
           id={messageId}
@@ -77,6 +78,6 @@ export const besideControl = { paddingTop: LABEL_OVERLAP, paddingBottom: space.s
 const styles = StyleSheet.create({
   box: { borderWidth: 1, borderRadius: radius.m },
   label: { paddingHorizontal: space.m, paddingTop: space.s, pointerEvents: 'none' },
-  content: { marginTop: -LABEL_OVERLAP, paddingRight: space.m },
+  content: { position: 'relative', marginTop: -LABEL_OVERLAP, paddingRight: space.m },
   message: { paddingHorizontal: space.xs },
 });

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { size } from '@/theme/metrics';
+import { Box } from './elements';
 import { useColors } from './theme';
 
 /** Import each from `lucide-react-native/icons/<name>`; the root would bundle them all. */
@@ -21,8 +21,8 @@ export const Icon = memo(function Icon({
 }: Props): ReactNode {
   const colors = useColors();
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Shape color={colors[color]} size={side} />
-    </View>
+    </Box>
   );
 });

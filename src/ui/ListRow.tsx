@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { size, space } from '@/theme/metrics';
+import { Box } from './elements';
 import { type Glyph, Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -44,9 +45,9 @@ export function ListRow(props: ListRowProps): ReactNode {
       {content}
     </Touchable>
   ) : (
-    <View testID={rest.testID} style={styles.row}>
+    <Box testID={rest.testID} style={styles.row}>
       {content}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme/metrics';
+import { Box } from './elements';
 import { Text } from './Text';
 import { useColors } from './theme';
 import { Touchable } from './Touchable';
@@ -31,7 +32,7 @@ export function Segmented<Value>(props: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
   const chosen = { backgroundColor: colors.surface, borderColor: colors.accent };
   return (
-    <View
+    <Box
       role="radiogroup"
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.fill }]}
@@ -46,15 +47,15 @@ export function Segmented<Value>(props: ChoiceProps<Value>): ReactNode {
             onPress={() => onChange(choice.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isChosen && chosen]}>
+            <Box style={[styles.segment, isChosen && chosen]}>
               <Text color={isChosen ? 'accent' : 'text'} bold={isChosen} align="center">
                 {choice.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type Space, space } from '@/theme/metrics';
+import { Box, type BoxProps } from './elements';
 
-interface Props extends ViewProps {
+interface Props extends BoxProps {
   gap?: Space;
   align?: 'center' | 'flex-start';
   /** Takes the room that its siblings leave. */
@@ -11,10 +12,7 @@ interface Props extends ViewProps {
 
 export function Stack({ gap, align, grow, style, ...rest }: Props): ReactNode {
   return (
-    <View
-      {...rest}
-      style={[gap && gaps[gap], align && styles[align], grow && styles.grow, style]}
-    />
+    <Box {...rest} style={[gap && gaps[gap], align && styles[align], grow && styles.grow, style]} />
   );
 }
 

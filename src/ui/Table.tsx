@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { radius, space } from '@/theme/metrics';
+import { Box } from './elements';
 import { Text } from './Text';
 import { useTextScale } from './textScale';
 import { useColors } from './theme';
@@ -27,9 +28,9 @@ export function Table({ label, head, rows, narrow }: Props): ReactNode {
       style={[styles.frame, { backgroundColor: colors.surface }]}
       contentContainerStyle={{ width: '100%', minWidth }}
     >
-      <View role="table" aria-label={label} style={styles.table}>
+      <Box role="table" aria-label={label} style={styles.table}>
         {[head, ...rows].map((cells, row) => (
-          <View
+          <Box
             key={row}
             role="row"
             style={[
@@ -53,9 +54,9 @@ export function Table({ label, head, rows, narrow }: Props): ReactNode {
                 {cell}
               </Text>
             ))}
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

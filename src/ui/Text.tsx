@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { type ColorName, colors, type Colors } from '@/theme/colors';
 import type { TypeVariant } from '@/theme/metrics';
+import { Letters, type LettersProps } from './elements';
 import { useScheme } from './theme';
 import { typeStyle } from './typeStyle';
 
-interface Props extends TextProps {
+interface Props extends LettersProps {
   variant?: TypeVariant;
   color?: ColorName;
   bold?: boolean;
@@ -30,7 +31,7 @@ export function Text(props: Props): ReactNode {
   const { variant = 'body', color = 'text', bold, align, style, ...rest } = props;
   const ink = inks[useScheme()][color];
   return (
-    <NativeText
+    <Letters
       {...rest}
       style={[
         styles.base,

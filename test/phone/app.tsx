@@ -15,7 +15,7 @@ export async function launch(rows: Seed = {}): Promise<Db> {
 }
 
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  const matches = await screen.findAllByRole(role, { name });
+  const matches = await screen.findAllByRole(role, { name, disabled: false });
   await fireEvent.press(matches.at(-1)!);
 }
 

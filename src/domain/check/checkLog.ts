@@ -2,6 +2,7 @@ import { buildEntry, energyOf, type FindingKind } from '../entry';
 import { analyseLog, type Analysis, type EnergyLog } from '../figures/analysis';
 import type { Placed } from '../figures/order';
 import { findSpans } from '../figures/spans';
+import { runAtOnce, type Steps } from '../pacer';
 import { checkDistances } from './distances';
 import { findDuplicates } from './duplicates';
 import { checkAmounts } from './fillAmounts';
@@ -12,17 +13,14 @@ import { checkOuterDates } from './wrongDates';
 
 /** What is probably wrong in a log, oldest first and at most one finding an entry. */
 export function checkLog(analysis: Analysis): Finding[] {
-  const steps = checkInSteps(analysis);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runAtOnce(checkInSteps(analysis));
 }
 
 /**
  * Pauses between its steps, so that a screen can stay responsive. Each step leaves out what the
  * ones before it doubt, so that one typo does not cast doubt on its neighbours.
  */
-export function* checkInSteps(asLogged: Analysis): Generator<void, Finding[], void> {
+export function* checkInSteps(asLogged: Analysis): Steps<Finding[]> {
   const restarts = findRestarts(asLogged.log);
   const analysis = restarts.length > 0 ? withReplacements(asLogged, restarts) : asLogged;
   const { vehicle } = analysis;

@@ -1,4 +1,5 @@
 import { type Energy, energyOf, type LogEntry } from '../entry';
+import { runAtOnce, type Steps } from '../pacer';
 import type { Vehicle } from '../vehicle';
 import { orderLog, type Placed } from './order';
 import { trustReadings } from './readings';
@@ -18,7 +19,13 @@ export interface Analysis {
 }
 
 export function analyseLog(vehicle: Vehicle, entries: readonly LogEntry[]): Analysis {
+  return runAtOnce(analyseInSteps(vehicle, entries));
+}
+
+export function* analyseInSteps(vehicle: Vehicle, entries: readonly LogEntry[]): Steps<Analysis> {
   const log = orderLog(entries);
+  yield;
+
   const fillsByEnergy = new Map<Energy, Placed[]>();
   for (const placed of log) {
     const energy = energyOf(placed.entry);
@@ -28,11 +35,14 @@ export function analyseLog(vehicle: Vehicle, entries: readonly LogEntry[]): Anal
     else fillsByEnergy.set(energy, [placed]);
   }
   trustReadings(log, fillsByEnergy);
+  yield;
 
   const energies = [...fillsByEnergy].map(([energy, fills]) => ({
     energy,
     fills,
     spans: findSpans(fills, energy === 'electricity' ? vehicle.batteryKWh : null),
   }));
+  yield;
+
   return { vehicle, log, energies };
 }

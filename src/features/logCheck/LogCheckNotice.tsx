@@ -2,7 +2,7 @@ import SearchCheck from 'lucide-react-native/icons/search-check';
 import type { ReactNode } from 'react';
 import { useTexts } from '@/i18n/context';
 import { logCheckNoticeTexts } from '@/i18n/texts/logCheckNotice';
-import { useFindings } from '@/state/findings';
+import { useLogCheck } from '@/state/findings';
 import { useNavigate } from '@/state/routes';
 import { useActiveVehicle } from '@/state/session';
 import { Banner } from '@/ui/Banner';
@@ -10,7 +10,7 @@ import { Banner } from '@/ui/Banner';
 export function LogCheckNotice(): ReactNode {
   const texts = useTexts(logCheckNoticeTexts);
   const navigation = useNavigate();
-  const { findings } = useFindings(useActiveVehicle());
+  const findings = useLogCheck(useActiveVehicle()).data?.findings;
   if (!findings?.length) return null;
   return (
     <Banner

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTexts } from '@/i18n/context';
 import { logCheckTexts } from '@/i18n/texts/logCheck';
 import { termTexts } from '@/i18n/texts/terms';
-import { useFindings } from '@/state/findings';
+import { useLogCheck } from '@/state/findings';
 import type { RouteProps } from '@/state/routes';
 import { useActiveVehicle, useVehicleFormat } from '@/state/session';
 import { Button } from '@/ui/Button';
@@ -21,17 +21,18 @@ export function LogCheckScreen({ navigation }: RouteProps<'LogCheck'>): ReactNod
   const terms = useTexts(termTexts);
   const vehicle = useActiveVehicle();
   const format = useVehicleFormat(vehicle);
-  const { findings, entryCount, read } = useFindings(vehicle);
+  const read = useLogCheck(vehicle);
   const { answer, answered } = useAnswer();
   const [shown, setShown] = useState(PAGE);
 
-  if (!findings) {
+  if (!read.data) {
     return (
       <Screen title={texts.title}>
         <Pending read={read} />
       </Screen>
     );
   }
+  const { findings, entryCount } = read.data;
   const open = findings.filter((finding) => !answered.includes(finding)).reverse();
   const recordReplacement = (
     <Button

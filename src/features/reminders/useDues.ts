@@ -5,7 +5,7 @@ import type { Analysis } from '@/domain/figures/analysis';
 import { type Driving, drivingOf } from '@/domain/figures/driving';
 import { type Due, dueOf } from '@/domain/reminderDue';
 import { today } from '@/domain/time';
-import { analysisQuery } from '@/state/analysis';
+import { digestQuery } from '@/state/analysis';
 import { useNow } from '@/state/clock';
 import { useSession } from '@/state/session';
 import { useRead, useStore } from '@/state/store';
@@ -36,10 +36,7 @@ export function useDues(): {
     ),
   );
   const driving = useQueries({
-    queries: byDistance.map((vehicle) => ({
-      ...analysisQuery(store, vehicle),
-      select: withDriving,
-    })),
+    queries: byDistance.map((vehicle) => digestQuery(store, vehicle, 'driving', withDriving)),
     combine,
   });
 

@@ -7,7 +7,7 @@ import { daysLater, dueOf } from '@/domain/reminderDue';
 import type { Vehicle } from '@/domain/vehicle';
 import { useTexts } from '@/i18n/context';
 import { reminderTexts } from '@/i18n/texts/reminders';
-import { analysisQuery } from '@/state/analysis';
+import { analysisQuery, withAnalysis } from '@/state/analysis';
 import type { Routes } from '@/state/routes';
 import { useVehicleFormat } from '@/state/session';
 import { useStore, useWrite } from '@/state/store';
@@ -37,7 +37,7 @@ export function useReminderActions(vehicle: Vehicle): Actions {
   const { ask, confirm } = useDialogs();
   return {
     async markDone(reminder) {
-      const driving = drivingOf(await client.fetchQuery(analysisQuery(store, vehicle)));
+      const driving = await withAnalysis(client, analysisQuery(store, vehicle), drivingOf);
       const done = { at: store.now(), odometer: driving?.odometer ?? null };
       const next = await write(() => completeReminder(store, reminder, done), { leavesLog: true });
       const logsCost = await confirm({

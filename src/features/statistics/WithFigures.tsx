@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import type { EmissionFactors } from '@/domain/emissions';
 import type { Analysis } from '@/domain/figures/analysis';
 import type { Format } from '@/i18n/format';
@@ -12,6 +12,19 @@ export interface Figures {
   factors: EmissionFactors;
   format: Format;
 }
+
+interface Drawn {
+  figures: Figures;
+  draw: (figures: Figures) => ReactNode;
+  isHidden: boolean;
+}
+
+const Content = memo(
+  function Content({ figures, draw }: Drawn): ReactNode {
+    return draw(figures);
+  },
+  (last, next) => next.isHidden || (last.figures === next.figures && last.draw === next.draw),
+);
 
 /** Waits for the active vehicle's log. While its screen is hidden, it keeps what it last showed. */
 export function WithFigures({
@@ -31,5 +44,6 @@ export function WithFigures({
     (part) => shown?.[part] !== current?.[part],
   );
   if (isFocused && isBehind) setShown(current);
-  return shown ? children(shown) : <Pending read={analysis.data ? factors : analysis} />;
+  if (!shown) return <Pending read={analysis.data ? factors : analysis} />;
+  return <Content figures={shown} draw={children} isHidden={!isFocused} />;
 }

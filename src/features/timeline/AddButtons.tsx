@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { type EntryType, isFill } from '@/domain/entry';
 import { entryTypesOf, type Vehicle } from '@/domain/vehicle';
 import { useTexts } from '@/i18n/context';
@@ -13,7 +13,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { Row, Stack } from '@/ui/Stack';
 
-export function AddButtons({ vehicle }: { vehicle: Vehicle }): ReactNode {
+export const AddButtons = memo(function AddButtons({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const texts = useTexts(entryTexts);
   const terms = useTexts(termTexts);
   const navigation = useNavigate();
@@ -52,4 +52,4 @@ export function AddButtons({ vehicle }: { vehicle: Vehicle }): ReactNode {
       )}
     </Row>
   );
-}
+});

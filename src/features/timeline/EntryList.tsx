@@ -1,28 +1,30 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Format } from '@/i18n/format';
 import { space } from '@/theme/metrics';
-import { Row } from '@/ui/Stack';
+import { Row, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { EntryRow } from './EntryRow';
+import { NoEntries } from './NoEntries';
 import type { Remark } from './remarks';
 import type { TimelineItem } from './useTimeline';
 
 interface Props {
   items: TimelineItem[];
-  remarks: ReadonlyMap<string, Remark>;
+  remarks: ReadonlyMap<string, Remark> | undefined;
   format: Format;
   /** Null while nothing is being selected. */
   selected: ReadonlySet<string> | null;
   onToggle: (id: string) => void;
   onEndReached: () => void;
-  /** Scrolls away with the list. */
-  header: ReactNode;
-  empty: ReactNode;
+  /** They scroll away with the list. */
+  notices: ReactNode;
+  /** Tells why the list is empty, if it is. */
+  isSearch: boolean;
 }
 
-export function EntryList(props: Props): ReactNode {
+export const EntryList = memo(function EntryList(props: Props): ReactNode {
   const { items, remarks, format, selected, onToggle, onEndReached } = props;
   const list = useRef<FlashListRef<TimelineItem>>(null);
   const newest = items[0]?.key;
@@ -32,7 +34,7 @@ export function EntryList(props: Props): ReactNode {
       item.kind === 'entry' ? (
         <EntryRow
           entry={item.entry}
-          remark={remarks.get(item.key)}
+          remark={remarks?.get(item.key)}
           format={format}
           isSelected={selected?.has(item.key)}
           onToggle={onToggle}
@@ -52,8 +54,14 @@ export function EntryList(props: Props): ReactNode {
   return (
     <FlashList
       ref={list}
-      ListHeaderComponent={<>{props.header}</>}
-      ListEmptyComponent={<>{props.empty}</>}
+      ListHeaderComponent={
+        selected ? null : (
+          <Stack gap="xs" style={items.length === 0 && styles.aboveNothing}>
+            {props.notices}
+          </Stack>
+        )
+      }
+      ListEmptyComponent={<NoEntries isSearch={props.isSearch} />}
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
@@ -68,9 +76,10 @@ export function EntryList(props: Props): ReactNode {
       drawDistance={250}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: space.l },
+  aboveNothing: { paddingBottom: space.xl },
   month: { paddingHorizontal: space.m, paddingTop: space.s, paddingBottom: space.xs },
 });

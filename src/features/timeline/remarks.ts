@@ -5,12 +5,12 @@ import { markedReadings } from '@/domain/figures/readings';
 /** The consumption of the span that an entry closes, or that its reading was set aside. */
 export type Remark = number | 'setAside';
 
-export function remarksOf(analysis: Analysis | undefined): Map<string, Remark> {
+export function remarksOf({ energies, log }: Analysis): Map<string, Remark> {
   const remarks = new Map<string, Remark>();
-  for (const span of analysis?.energies.flatMap(({ spans }) => spans) ?? []) {
+  for (const span of energies.flatMap(({ spans }) => spans)) {
     if (span.leftOut === null && span.quantity > 0)
       remarks.set(span.closer.entry.id, per100Km(span));
   }
-  for (const { entry } of markedReadings(analysis?.log ?? [])) remarks.set(entry.id, 'setAside');
+  for (const { entry } of markedReadings(log)) remarks.set(entry.id, 'setAside');
   return remarks;
 }

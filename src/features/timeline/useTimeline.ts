@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import {
   PAGE_SIZE,
   readTimelinePage,
@@ -8,7 +8,7 @@ import {
   type TimelinePage,
 } from '@/data/timeline';
 import { localTimeOf, monthOf } from '@/domain/time';
-import { PAINT_MS, useStore } from '@/state/store';
+import { useStore } from '@/state/store';
 
 export type TimelineItem =
   | { key: string; kind: 'month'; month: number; total: number }
@@ -36,9 +36,6 @@ function withMonthHeaders(pages: TimelinePage[]): TimelineItem[] {
 
 interface Timeline {
   items: TimelineItem[] | undefined;
-  /** This vehicle's first rows are on screen, so slower reads may start. */
-  isShown: boolean;
-
   error: unknown;
   refetch: () => unknown;
   readMore: () => void;
@@ -46,7 +43,7 @@ interface Timeline {
 
 export function useTimeline(filter: TimelineFilter): Timeline {
   const { db } = useStore();
-  const { data, error, refetch, isFetching, isPlaceholderData, fetchNextPage } = useInfiniteQuery({
+  const { data, error, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: ['timeline', filter],
     queryFn: ({ pageParam }) => readTimelinePage(db, filter, pageParam),
     initialPageParam: 0,
@@ -54,18 +51,6 @@ export function useTimeline(filter: TimelineFilter): Timeline {
     placeholderData: keepPreviousData,
   });
   const items = useMemo(() => data && withMonthHeaders(data.pages), [data]);
-  const [shownVehicle, setShownVehicle] = useState<string>();
-  const isRead = data !== undefined && !isPlaceholderData;
-  useEffect(() => {
-    if (!isRead) return;
-    const timer = setTimeout(() => setShownVehicle(filter.vehicleId), PAINT_MS);
-    return () => clearTimeout(timer);
-  }, [isRead, filter.vehicleId]);
-  return {
-    items,
-    isShown: shownVehicle === filter.vehicleId,
-    error,
-    refetch,
-    readMore: () => void (isFetching || fetchNextPage()),
-  };
+  const readMore = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  return { items, error, refetch, readMore };
 }

@@ -68,7 +68,7 @@ export function ScrollingBars({
         horizontal
         inverted
         data={pages}
-        initialNumToRender={2}
+        initialNumToRender={1}
         windowSize={3}
         keyExtractor={({ start }) => String(start)}
         renderItem={({ item }) => (

@@ -16,7 +16,6 @@ interface Props {
 /** Only the bars. Labels and taps are ordinary controls, so that screen readers reach them. */
 export function StackedBars({ stacks, categories, axis, width, height }: Props): ReactNode {
   const { min, max, step } = axis;
-
   const scheme = useScheme();
   const { separator } = useColors();
   const option = useMemo(
@@ -30,14 +29,17 @@ export function StackedBars({ stacks, categories, axis, width, height }: Props):
         axisLabel: { show: false },
         splitLine: { lineStyle: { color: separator } },
       },
-      series: categories.map((category) => ({
-        type: 'bar',
-        stack: 'cost',
-        silent: true,
-        barWidth: 24,
-        color: entryColors[category][scheme],
-        data: stacks.map((stack) => stack[category] ?? null),
-      })),
+      series: categories
+        .filter((category) => stacks.some((stack) => category in stack))
+        .map((category) => ({
+          id: category,
+          type: 'bar',
+          stack: 'cost',
+          silent: true,
+          barWidth: 24,
+          color: entryColors[category][scheme],
+          data: stacks.map((stack) => stack[category] ?? null),
+        })),
     }),
     [stacks, categories, min, max, step, scheme, separator],
   );
