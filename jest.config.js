@@ -4,7 +4,11 @@ const androidPreset = require('jest-expo/android/jest-preset');
 // A zone with daylight saving, so that time bugs show on every machine.
 process.env.TZ = 'Europe/Berlin';
 
-const aliases = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const aliases = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+  '^@workbook-reader/(.*)$': '<rootDir>/node_modules/read-excel-file/commonjs/$1',
+};
 const untranspiled = [
   '(jest-)?react-native',
   '@react-native',

@@ -8,10 +8,14 @@ const MARKUP = `<img src=x onerror="alert('x')"> </style> & <b>`;
 
 /** Opens what went to the print dialog in a page of its own. */
 async function printed(page: Page): Promise<Page> {
-  const html = await page.locator('iframe').getAttribute('srcdoc');
+  const frame = page.frameLocator('iframe').locator('html:has(h1)');
+  await expect.poll(() => frame.evaluate(() => document.readyState)).toBe('complete');
+  const html = await frame.evaluate(
+    (root) => `<!doctype ${document.doctype!.name}>${root.outerHTML}`,
+  );
   const paper = await page.context().newPage();
   await paper.emulateMedia({ media: 'print' });
-  await paper.setContent(html!);
+  await paper.setContent(html);
   return paper;
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { pacer } from '@/domain/pacer';
 import { today } from '@/domain/time';
 import { writeBackup } from '@/formats/backup/writeBackup';
 import type { OutgoingDocument } from '@/platform/documents.types';
@@ -33,8 +34,9 @@ export function backupDocument({ db, files, now }: Store, options: Options): Out
         .select(sql<number>`count(*)`.as('entries'))
         .executeTakeFirstOrThrow();
       let done = 0;
-      const advance = (work: number): void =>
-        onProgress?.((done += work) / (1 + entries + names.length * FILE_WEIGHT));
+      const pace = pacer(onProgress);
+      const advance = (work: number): Promise<void> =>
+        pace((done += work) / (1 + entries + names.length * FILE_WEIGHT));
       await writeBackup(
         {
           createdAt: now(),
@@ -43,7 +45,7 @@ export function backupDocument({ db, files, now }: Store, options: Options): Out
           async eachFile(take) {
             for (const name of names) {
               await take(name, await files.read(name));
-              advance(FILE_WEIGHT);
+              await advance(FILE_WEIGHT);
             }
           },
         },

@@ -5,6 +5,7 @@ import {
   searchTextOf,
   searchWordsOf,
 } from '@/domain/catalog';
+import { pacer } from '@/domain/pacer';
 import type { Db } from './database';
 import { deviceValue } from './deviceState';
 import { upsertRows } from './records';
@@ -18,7 +19,9 @@ export const loadedCatalog = deviceValue<string>('loadedCatalog');
 export async function loadCatalog(db: Db, source: CatalogSource): Promise<void> {
   if ((await loadedCatalog.read(db)) === source.version) return;
   const rows: CatalogModel[] = [];
+  const pace = pacer();
   for (const make of await source.listMakes()) {
+    await pace(0);
     (await source.listModels(make.makeId)).forEach((model, rank) => {
       const record = { ...make, ...model };
       rows.push({ ...record, searchText: searchTextOf(record), rank });

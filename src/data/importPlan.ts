@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { compact } from '@/domain/catalog';
 import { type Entry, unitOf } from '@/domain/entry';
+import { analyseInSteps } from '@/domain/figures/analysis';
+import { summarise, type Summary } from '@/domain/figures/summary';
 import { fold } from '@/domain/fold';
 import { type Comparable, duplicateDetector } from '@/domain/importDuplicates';
-import { eachPaced, type Pace } from '@/domain/pacer';
+import { eachPaced, type Pace, runPaced } from '@/domain/pacer';
 import { SAMPLE } from '@/domain/sample';
 import { buildVehicle, burnsFuel, takesCharge, type Vehicle } from '@/domain/vehicle';
 import { type Details, detailsOf, driveOf } from '@/formats/import/fileVehicle';
@@ -44,6 +46,8 @@ export interface Share {
   /** What the file adds to a vehicle that exists. */
   filled: Details;
   entries: Entry[];
+  /** The figures that these entries give by themselves. */
+  summary: Summary;
 }
 
 export interface ImportPlan extends Omit<Interpretation, 'rows'> {
@@ -135,11 +139,9 @@ export async function planImport(
     pace,
   );
   const groups = new Map<string, FileEntry[]>();
-  for (const row of rows)
-    groups
-      .set(row.vehicle, groups.get(row.vehicle) ?? [])
-      .get(row.vehicle)
-      ?.push(row);
+  const group = (row: FileEntry): unknown =>
+    groups.get(row.vehicle)?.push(row) ?? groups.set(row.vehicle, [row]);
+  await eachPaced(rows, pace, group, [1, 1]);
 
   const { skipped, distanceUnit, volumeUnit } = interpretation;
   const skip = ({ line, sheet }: FileEntry, reason: Skipped['reason']): void =>
@@ -147,6 +149,7 @@ export async function planImport(
   const detectors = new Map<string, ReturnType<typeof duplicateDetector>>();
   const shares: Share[] = [];
   for (const [nameInFile, own] of groups) {
+    await pace(1);
     const drive = driveOf(own);
     const facts = file.vehicles.find(({ name }) => name === nameInFile);
     const details = detailsOf(facts, own, volumeUnit, drive?.fuelType === 'cng');
@@ -203,7 +206,10 @@ export async function planImport(
       },
       [1, 1],
     );
-    shares.push({ nameInFile, newName: name, target, vehicle, filled, entries });
+    const analysis = await runPaced(analyseInSteps(vehicle, entries), () => pace(1));
+    await pace(1);
+    const summary = summarise(analysis, { tariffs: [], fuelFactors: [] });
+    shares.push({ nameInFile, newName: name, target, vehicle, filled, entries, summary });
   }
   skipped.sort((a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.line - b.line);
   return { ...interpretation, source: file.source, shares };

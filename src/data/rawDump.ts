@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from './database';
-import { columnsOf } from './snapshot';
+import { columnsOf, eachPackedPage } from './snapshot';
 
 /** The tables as SQLite holds them, whatever the schema version. */
 export interface RawDump {
@@ -22,18 +22,33 @@ export async function tableNames(db: Db): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** A `RawDump` as JSON text. */
-export async function dumpTables(db: Db): Promise<string> {
-  const tables: string[] = [];
-  for (const name of await tableNames(db)) {
-    if (name === 'CatalogModel' || name === 'DeviceState') continue;
+/** A `RawDump` as a JSON file. */
+export async function dumpTables(db: Db): Promise<Uint8Array<ArrayBuffer>> {
+  const parts: Uint8Array[] = [];
+  const append = (text: string): void => void parts.push(new TextEncoder().encode(text));
+  const names = (await tableNames(db)).filter(
+    (name) => name !== 'CatalogModel' && name !== 'DeviceState',
+  );
+  append(`{"schemaVersion":${await schemaVersionOf(db)},"tables":[`);
+  for (const [index, name] of names.entries()) {
     const columns = await columnsOf(db, name);
-    const { rows } = await sql<{ packed: string }>`
-      select json_group_array(json_array(${sql.join(columns.map((column) => sql.id(column)))})) as packed
-      from ${sql.id(name)}`.execute(db);
-    tables.push(
-      `{"name":${JSON.stringify(name)},"columns":${JSON.stringify(columns)},"rows":${rows[0]?.packed}}`,
+    append(`${index > 0 ? ',' : ''}\n${JSON.stringify({ name, columns }).slice(0, -1)},"rows":[`);
+    let pages = 0;
+    await eachPackedPage(db, name, columns, (packed) =>
+      append((pages++ > 0 ? ',' : '') + packed.slice(1, -1)),
     );
+    append(']}');
   }
-  return `{"schemaVersion":${await schemaVersionOf(db)},"tables":[\n${tables.join(',\n')}]}`;
+  append(']}');
+  return joined(parts);
+}
+
+function joined(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const whole = new Uint8Array(parts.reduce((sum, { length }) => sum + length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    whole.set(part, offset);
+    offset += part.length;
+  }
+  return whole;
 }

@@ -1,4 +1,5 @@
 import { fromByteArray } from 'base64-js';
+import { sql } from 'kysely';
 import type { Receipt } from '@/domain/entry';
 import type { ReceiptImage } from '@/formats/report/vehicleReport';
 import type { Db } from './database';
@@ -7,14 +8,13 @@ import type { Store } from './store';
 
 /** What the owner typed beside the numbers, by entry. */
 export async function readEntryTexts(db: Db, ids: readonly string[]): Promise<Map<string, string>> {
-  const rows = await db
+  const { packed } = await db
     .selectFrom('Entry')
-    .select(['id', 'place', 'note'])
+    .select(sql<string>`json_group_array(json_array(id, place, note))`.as('packed'))
     .where('id', 'in', listOf(ids))
-    .execute();
-  return new Map(
-    rows.map(({ id, place, note }) => [id, [place, note].filter(Boolean).join(' · ')]),
-  );
+    .executeTakeFirstOrThrow();
+  const rows = JSON.parse(packed) as [id: string, ...texts: (string | null)[]][];
+  return new Map(rows.map(([id, ...texts]) => [id, texts.filter(Boolean).join(' · ')]));
 }
 
 export function isImage({ mime }: Receipt): boolean {

@@ -42,11 +42,7 @@ export async function withSafetyCopy(
       const { rows } =
         await sql`select 1 from Vehicle union all select 1 from Tariff limit 1`.execute(trx);
       if (rows.length > 0) {
-        const dump = await storeFile(
-          store,
-          new TextEncoder().encode(await dumpTables(trx)),
-          'json',
-        );
+        const dump = await storeFile(store, await dumpTables(trx), 'json');
         perhapsUnused.push(dump);
         const all = [
           { dump, files: await usedFiles(trx), takenAt: store.now(), before },

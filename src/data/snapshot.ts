@@ -18,7 +18,30 @@ export async function columnsOf(db: Db, table: string): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** Hands over all rows of a table. A page comes as one JSON text, many times quicker than row by row. */
+/** A page is one JSON text, with an array for each row: many times quicker than row by row. */
+export async function eachPackedPage(
+  db: Db,
+  table: string,
+  columns: readonly string[],
+  take: (packed: string) => Promise<void> | void,
+): Promise<void> {
+  const values = sql.join(columns.map((name) => sql.id(name)));
+  const readPage = (after: number) =>
+    sql<{ packed: string; last: number; count: number }>`
+    select json_group_array(json_array(${values})) as packed, max(position) as last, count(*) as count
+    from (select rowid as position, * from ${sql.id(table)} where rowid > ${after}
+      order by rowid limit ${PAGE_ROWS})`.execute(db);
+  for (let next = readPage(0); ;) {
+    const [page] = (await next).rows;
+    if (!page?.count) return;
+    // SQLite reads the next page while this one is being taken.
+    if (page.count === PAGE_ROWS) await started((next = readPage(page.last)));
+    await take(page.packed);
+    if (page.count < PAGE_ROWS) return;
+  }
+}
+
+/** Hands over all rows of a table. */
 export async function eachPage<Table extends OwnTable>(
   db: Db,
   table: Table,
@@ -27,21 +50,17 @@ export async function eachPage<Table extends OwnTable>(
   const columns = (await columnsOf(db, table)).filter(
     (name) => table !== 'Settings' || name !== 'id',
   );
-  const values = sql.join(columns.flatMap((name) => [sql.lit(name), sql.id(name)]));
-  const readPage = (after: number) =>
-    sql<{ packed: string; last: number; count: number }>`
-    select json_group_array(json_object(${values})) as packed, max(position) as last, count(*) as count
-    from (select rowid as position, * from ${sql.id(table)} where rowid > ${after}
-      order by rowid limit ${PAGE_ROWS})`.execute(db);
-  for (let next = readPage(0); ;) {
-    const [page] = (await next).rows;
-    if (!page?.count) return;
-    // SQLite reads the next page while this one is being taken.
-    if (page.count === PAGE_ROWS) await started((next = readPage(page.last)));
-    const unpacked = (JSON.parse(page.packed) as Record<string, unknown>[]).map(decodeRow);
-    await take(unpacked as unknown as OwnTables[Table][]);
-    if (unpacked.length < PAGE_ROWS) return;
-  }
+  const blank: Record<string, unknown> = Object.fromEntries(columns.map((name) => [name, null]));
+  const unpack = (values: unknown[]): unknown => {
+    const row = { ...blank };
+    columns.forEach((name, at) => {
+      if (values[at] !== null) row[name] = values[at];
+    });
+    return decodeRow(row);
+  };
+  await eachPackedPage(db, table, columns, (packed) =>
+    take((JSON.parse(packed) as unknown[][]).map(unpack) as OwnTables[Table][]),
+  );
 }
 
 export async function readSnapshot(db: Db): Promise<Snapshot> {

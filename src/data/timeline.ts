@@ -37,9 +37,13 @@ function matches({ vehicleId, types, search, namedTypes }: TimelineFilter): RawB
       : `[${letter.toLowerCase()}${letter === ']' ? '' : letter.toUpperCase()}]`,
   );
   const pattern = `*${letters.join('')}*`;
+  // LIKE is many times quicker, so it sifts first.
+  const roughly = `%${search.replace(/[^a-zA-Z0-9]/gu, '_')}%`;
+  const holds = (column: 'note' | 'place'): RawBuilder<boolean> =>
+    sql`(${sql.id(column)} like ${roughly} and ${sql.id(column)} glob ${pattern})`;
   const ofType = types.length > 0 ? sql`and type in (${sql.join(types)})` : sql``;
   const withText = search
-    ? sql`and (note glob ${pattern} or place glob ${pattern} or type in (${sql.join(namedTypes)}))`
+    ? sql`and (${holds('note')} or ${holds('place')} or type in (${sql.join(namedTypes)}))`
     : sql``;
   return sql`vehicleId = ${vehicleId} ${ofType} ${withText}`;
 }

@@ -1,5 +1,6 @@
-const SLICE_MS = 30;
+const SLICE_MS = 20;
 const ITEMS_AT_ONCE = 500;
+const CHARACTERS_AT_ONCE = 50_000;
 
 /** Call the result often during long work. Now and then it reports progress and lets input through. */
 export function pacer(onProgress?: (share: number) => void): (share: number) => Promise<void> {
@@ -29,6 +30,18 @@ export async function eachPaced<Item>(
   }
 }
 
+/** Hands a long text to a streaming parser. */
+export async function eachSlice(
+  text: string,
+  pace: Pace,
+  write: (slice: string) => void,
+): Promise<void> {
+  for (let start = 0; start < text.length; start += CHARACTERS_AT_ONCE) {
+    await pace(start / text.length);
+    write(text.slice(start, start + CHARACTERS_AT_ONCE));
+  }
+}
+
 /** Work that can pause wherever it yields. */
 export type Steps<Result> = Generator<void, Result, void>;
 
@@ -38,8 +51,10 @@ export function runAtOnce<Result>(steps: Steps<Result>): Result {
   return step.value;
 }
 
-export async function runPaced<Result>(steps: Steps<Result>): Promise<Result> {
-  const pace = pacer();
+export async function runPaced<Result>(
+  steps: Steps<Result>,
+  pace: Pace = pacer(),
+): Promise<Result> {
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
     await pace(0);

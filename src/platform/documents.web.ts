@@ -24,7 +24,8 @@ export const shareDocument: typeof Phone.shareDocument = async ({ name, mime, wr
   let pending: Chunk[] = [];
   let length = 0;
   await write((chunk) => {
-    pending.push(chunk);
+    // A blob would encode all of the text at the end, and more slowly.
+    pending.push(typeof chunk === 'string' ? new TextEncoder().encode(chunk) : chunk);
     // Each blob costs a call to another process.
     if ((length += chunk.length) > BLOB_LENGTH) {
       parts.push(new Blob(pending));

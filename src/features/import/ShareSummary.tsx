@@ -1,8 +1,6 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { NEW_VEHICLE, NO_VEHICLE, type Share } from '@/data/importPlan';
 import { unitOf } from '@/domain/entry';
-import { analyseLog } from '@/domain/figures/analysis';
-import { summarise } from '@/domain/figures/summary';
 import { SAMPLE } from '@/domain/sample';
 import { useTexts } from '@/i18n/context';
 import { estimateText } from '@/i18n/figureCards';
@@ -21,15 +19,11 @@ export function ShareSummary(props: {
   format: Format;
   onTarget: (target: string) => void;
 }): ReactNode {
-  const { nameInFile, newName, target, vehicle, entries } = props.share;
+  const { nameInFile, newName, target, vehicle, entries, summary } = props.share;
   const format = props.format.forVehicle(vehicle);
   const texts = useTexts(importTexts);
   const terms = useTexts(termTexts);
   const figures = useTexts(statisticsTexts);
-  const summary = useMemo(
-    () => summarise(analyseLog(vehicle, entries), { tariffs: [], fuelFactors: [] }),
-    [vehicle, entries],
-  );
   const [first, last] = [summary.entries[0], summary.entries.at(-1)];
   const targets = [
     ...useSession()

@@ -4,6 +4,7 @@ import { isImage, readEntryTexts, readReceiptImages } from '@/data/report';
 import type { EmissionFactors } from '@/domain/emissions';
 import type { Analysis } from '@/domain/figures/analysis';
 import { within } from '@/domain/figures/range';
+import { pacer } from '@/domain/pacer';
 import { DAY, type Day, parseLocalTime, today } from '@/domain/time';
 import { vehicleReport } from '@/formats/report/vehicleReport';
 import { useTexts } from '@/i18n/context';
@@ -28,7 +29,6 @@ interface Report {
   errors: { from?: string; to?: string };
   /** Why these choices give no report. */
   refusal: string | null;
-  /** Shows while receipts are being read. */
   progress: ReactNode;
   create: () => Promise<void>;
 }
@@ -87,7 +87,9 @@ export function useReport(
       images,
       receiptsLeftOut: receipts.length - images.length,
     };
-    await printPdf(vehicleReport(report, format));
+    await track(texts.create, async (onProgress) =>
+      printPdf(await vehicleReport(report, format, pacer(onProgress))),
+    );
   };
   return { entryCount: entries.length, imageCount, errors, refusal: refusal(), progress, create };
 }

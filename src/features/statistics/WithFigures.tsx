@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import type { EmissionFactors } from '@/domain/emissions';
 import type { Analysis } from '@/domain/figures/analysis';
 import type { Format } from '@/i18n/format';
@@ -44,6 +44,8 @@ export function WithFigures({
     (part) => shown?.[part] !== current?.[part],
   );
   if (isFocused && isBehind) setShown(current);
-  if (!shown) return <Pending read={analysis.data ? factors : analysis} />;
-  return <Content figures={shown} draw={children} isHidden={!isFocused} />;
+  // Drawn in the background, so that input gets through between the sums of a long log.
+  const drawn = useDeferredValue(shown);
+  if (!shown || !drawn) return <Pending read={analysis.data ? factors : analysis} />;
+  return <Content figures={drawn} draw={children} isHidden={!isFocused} />;
 }

@@ -38,7 +38,7 @@ function converted(
   if (Array.isArray(value)) return value.map((item) => converted(item, convert));
   const row: Record<string, unknown> = {};
   for (const name in value) {
-    const inner: unknown = Reflect.get(value, name);
+    const inner = (value as typeof row)[name];
     if (inner !== null && name !== '__proto__') row[name] = converted(inner, convert, name);
   }
   return row;

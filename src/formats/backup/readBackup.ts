@@ -1,5 +1,6 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 import { toByteArray } from 'base64-js';
+import { eachPaced, pacer } from '@/domain/pacer';
 import {
   emptySnapshot,
   OWN_TABLES,
@@ -28,7 +29,7 @@ interface Listeners {
   onFile?: (name: string, bytes: () => Uint8Array<ArrayBuffer>) => Promise<void>;
 }
 
-const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 128 * 1024;
 const PATHS = ['$.format', '$.version', '$.createdAt', '$.tables.*.*', '$.files.*', '$.checksum'];
 
 /** Takes the values of a backup in the order of the file. */
@@ -105,17 +106,20 @@ export async function readBackup(
   }
   if (!collector.isOurs) throw new BackupRefusal('foreign');
   if (!parser.isEnded) throw new BackupRefusal('truncated');
-  if (!collector.isVerified || !isWhole(collector.backup.rows)) throw new BackupRefusal('damaged');
+  if (!collector.isVerified || !(await isWhole(collector.backup.rows)))
+    throw new BackupRefusal('damaged');
   return collector.backup;
 }
 
-function isWhole(rows: Snapshot): boolean {
+async function isWhole(rows: Snapshot): Promise<boolean> {
   const ids = new Set<string | null>([null]);
+  let isLinked = true;
+  const pace = pacer();
   for (const table of RECORD_TABLES) {
-    for (const row of rows[table]) {
-      if (ids.has(row.id) || !ids.has(parentIdOf(row))) return false;
+    await eachPaced<Snapshot[typeof table][number]>(rows[table], pace, (row) => {
+      isLinked &&= !ids.has(row.id) && ids.has(parentIdOf(row));
       ids.add(row.id);
-    }
+    });
   }
-  return rows.Settings.length === 1;
+  return isLinked && rows.Settings.length === 1;
 }

@@ -10,7 +10,7 @@ import {
   type VolumeUnit,
 } from '@/domain/units';
 import type { ImportFile } from './readFile';
-import { type ReadPart, readPart } from './readPart';
+import { type ReadPart, readPart, type ReadRow } from './readPart';
 import { distanceUnitOf, quantityUnitOf, type RowEntry, rowEntry } from './rowEntry';
 import { handKept, withHeaderUnits } from './sheet/handKept';
 import type { Mapping, SkipReason } from './source';
@@ -74,20 +74,21 @@ export interface Interpretation {
   skipped: Skipped[];
 }
 
-function unitQuestions(
+async function unitQuestions(
   parts: ReadPart[],
   answers: Answers,
   usual: Usual,
-): Pick<Questions, 'distanceUnit' | 'volumeUnit'> {
+  pace: Pace,
+): Promise<Pick<Questions, 'distanceUnit' | 'volumeUnit'>> {
   const open = new Set<string | undefined>();
-  let lacksDistanceUnit = false;
+  const distanceUnits = new Set<DistanceUnit | undefined>();
   for (const { part, rows } of parts) {
-    for (const row of rows) {
+    const look = (row: ReadRow): void => {
       if (row.numbers.quantity?.numerator) open.add(quantityUnitOf(row, part));
-      lacksDistanceUnit ||=
-        Boolean((row.numbers.odometer ?? row.numbers.trip)?.numerator) &&
-        !distanceUnitOf(row, part);
-    }
+      if ((row.numbers.odometer ?? row.numbers.trip)?.numerator)
+        distanceUnits.add(distanceUnitOf(row, part));
+    };
+    await eachPaced(rows, pace, look, [0.5, 0.5]);
   }
   const choices =
     open.has(undefined) && !usual.isElectric
@@ -104,7 +105,7 @@ function unitQuestions(
   // Where fuel comes in gallons, roads come in miles.
   const likely = open.has('gallon') || open.has('usgal') ? 'mi' : usual.distanceUnit;
   return {
-    ...(lacksDistanceUnit && {
+    ...(distanceUnits.has(undefined) && {
       distanceUnit: { choices: DISTANCE_UNITS, value: answers.distanceUnit ?? likely },
     }),
     ...(volumeUnit && { volumeUnit }),
@@ -190,13 +191,14 @@ export async function interpret(
       ),
     );
   }
+  await pace(0.5);
   // One table of a file settles the order for the others.
   const settled = parts.find(({ dateOrders }) => dateOrders.length === 1)?.dateOrders[0];
   const openOrders = parts.find(
     ({ dateOrders }) => dateOrders.length > 1 && !(settled && dateOrders.includes(settled)),
   )?.dateOrders;
   const questions: Questions = {
-    ...unitQuestions(parts, answers, usual),
+    ...(await unitQuestions(parts, answers, usual, pace)),
     ...(openOrders && { dateOrder: { choices: openOrders, value: answers.dateOrder } }),
     currencies: [],
   };
@@ -258,6 +260,7 @@ export async function interpret(
     const latest = countBack(own, answered && storeDistance(answered, distanceUnit));
     if (trips.size === 1) questions.latestReading = latest;
   }
+  await pace(1);
   const { currency, currencies } = convertCurrencies(rows, answers, usual);
 
   const hasNoDates = parts.every(

@@ -48,6 +48,7 @@ export async function readImportFile(bytes: Uint8Array, pace: Pace): Promise<Imp
     const sheet = sheets.length > 1 ? name : '';
     const before = file.parts.length;
     for (const source of SOURCES) {
+      await pace(1);
       const content = source.read(rows);
       if (!content) continue;
       const isLog = ({ columns }: Part): boolean =>

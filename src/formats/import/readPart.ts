@@ -2,7 +2,8 @@ import type { Amounts } from '@/domain/amounts';
 import { approximate, type Exact, fraction, times } from '@/domain/exact';
 import { median } from '@/domain/figures/median';
 import { fold } from '@/domain/fold';
-import { eachPaced, type Pace } from '@/domain/pacer';
+import type { DecimalMark } from '@/domain/numberText';
+import { eachPaced, type Pace, runPaced, type Steps } from '@/domain/pacer';
 import { headerName } from './sheet/headers';
 import type { Part, Refinement, Role, Row, SkipReason } from './source';
 import { fittingOrders } from './values/dateOrder';
@@ -80,15 +81,16 @@ function dateTextOf({
 }
 
 /** Each column's decimal mark comes from all its values. */
-function readersOf(all: Refinement[], part: Part): [NumberRole, NumberReader][] {
-  const columns = NUMBERS.map((role) => ({
-    role,
-    texts: role in part.columns ? all.map((texts) => texts[role] ?? '').filter(Boolean) : [],
-  })).filter(({ texts }) => texts.length > 0);
-  const marks = new Map(columns.map(({ role, texts }) => [role, markOf(texts)]));
+function* readersOf(all: Refinement[], part: Part): Steps<[NumberRole, NumberReader][]> {
+  const marks = new Map<NumberRole, DecimalMark | null>();
+  for (const role of NUMBERS.filter((number) => number in part.columns)) {
+    const texts = all.map((row) => row[role] ?? '').filter(Boolean);
+    yield;
+    if (texts.length > 0) marks.set(role, markOf(texts));
+    yield;
+  }
   const ofFile = marks.get('total') ?? marks.get('quantity') ?? marks.get('unitPrice') ?? null;
-  return columns.map(({ role }) => {
-    const mark = marks.get(role) ?? null;
+  return [...marks].map(([role, mark]) => {
     if (part.isExact) return [role, numberReader(mark, 'decimals')];
     if (MONEY.some((money) => money === role))
       return [role, numberReader(mark ?? ofFile, 'thousands')];
@@ -138,7 +140,7 @@ export async function readPart(
   ][];
   const all: Refinement[] = [];
   await eachPaced(part.rows, pace, (row) => all.push(textsOf(row, part, roles)), [0, 0.3]);
-  const readers = readersOf(all, part);
+  const readers = await runPaced(readersOf(all, part), () => pace(0.3));
   const rows: ReadRow[] = [];
   const skipped: ReadPart['skipped'] = [];
 
@@ -169,6 +171,7 @@ export async function readPart(
     [0.3, 1],
   );
 
+  await pace(1);
   const scale = part.isExact ? fraction(1) : priceScaleOf(rows, part, context.currency);
   if (scale.numerator !== scale.denominator)
     for (const { numbers } of rows) numbers.unitPrice &&= times(numbers.unitPrice, scale);
@@ -180,6 +183,7 @@ export async function readPart(
       written,
       odometer: numbers.odometer ? approximate(numbers.odometer) : NaN,
     }));
+  await pace(1);
   return {
     part,
     rows,
@@ -187,7 +191,7 @@ export async function readPart(
     dateOrders: part.dateOrder
       ? [part.dateOrder]
       : dated.length > 0
-        ? fittingOrders(dated, context.now)
+        ? await runPaced(fittingOrders(dated, context.now), () => pace(1))
         : [],
     countsTrips: count('odometer') < 2 && count('trip') > count('odometer'),
   };

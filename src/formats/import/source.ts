@@ -8,6 +8,11 @@ export interface Row {
   cells: string[];
 }
 
+export interface Sheet {
+  name: string;
+  rows: Row[];
+}
+
 /** What a column can mean. Every source comes down to texts under these names. */
 export type Role =
   | 'date'

@@ -1,4 +1,5 @@
 import type { EntryType } from '@/domain/entry';
+import { eachPaced, type Pace } from '@/domain/pacer';
 import { entryColors } from '@/theme/colors';
 import { type Content, type Html, markup } from './html';
 
@@ -36,15 +37,38 @@ export function figures(cards: Figure[]): Html {
   return markup`<div class="figures">${shown}</div>`;
 }
 
-/** Its header repeats on each page. The sums do not, so they are no footer. */
-export function table<Row>(columns: Column<Row>[], rows: readonly Row[]): Html {
-  const cells = (content: (column: Column<Row>) => Content): Html[] =>
-    columns.map((column) => markup`<td class="${column.look}">${content(column)}</td>`);
+function cells<Row>(columns: Column<Row>[], content: (column: Column<Row>) => Content): Html[] {
+  return columns.map((column) => markup`<td class="${column.look}">${content(column)}</td>`);
+}
+
+function line<Row>(columns: Column<Row>[], row: Row): Html {
+  return markup`<tr>${cells(columns, ({ cell }) => cell(row))}</tr>\n`;
+}
+
+/** The header repeats on each page. The sums do not, so they are no footer. */
+function framed<Row>(columns: Column<Row>[], lines: Html[]): Html {
   const titles = columns.map(({ title, look }) => markup`<th class="${look}">${title}</th>`);
-  const body = rows.map((row) => markup`<tr>${cells(({ cell }) => cell(row))}</tr>\n`);
   const sums =
-    columns.some(({ sum }) => sum) && markup`<tr class="sum">${cells(({ sum }) => sum)}</tr>`;
-  return markup`<table><thead><tr>${titles}</tr></thead><tbody>${body}${sums}</tbody></table>`;
+    columns.some(({ sum }) => sum) &&
+    markup`<tr class="sum">${cells(columns, ({ sum }) => sum)}</tr>`;
+  return markup`<table><thead><tr>${titles}</tr></thead><tbody>${lines}${sums}</tbody></table>`;
+}
+
+export function table<Row>(columns: Column<Row>[], rows: readonly Row[]): Html {
+  return framed(
+    columns,
+    rows.map((row) => line(columns, row)),
+  );
+}
+
+export async function longTable<Row>(
+  columns: Column<Row>[],
+  rows: readonly Row[],
+  pace: Pace,
+): Promise<Html> {
+  const lines: Html[] = [];
+  await eachPaced(rows, pace, (row) => lines.push(line(columns, row)));
+  return framed(columns, lines);
 }
 
 export function remark(text: string | false): Content {

@@ -15,7 +15,7 @@ const ESCAPES: Record<string, string> = {
 
 /** Not named `html`, which formatters would take as leave to add spaces. */
 export function markup(parts: TemplateStringsArray, ...contents: Content[]): Html {
-  return new Html(parts.map((part, index) => part + render(contents[index])).join(''));
+  return new Html(parts.reduce((text, part, index) => text + part + render(contents[index]), ''));
 }
 
 function render(content: Content): string {

@@ -2,6 +2,7 @@ import { type EntryType, unitOf } from '@/domain/entry';
 import type { Analysis } from '@/domain/figures/analysis';
 import type { Placed } from '@/domain/figures/order';
 import { markedReadings } from '@/domain/figures/readings';
+import type { Pace } from '@/domain/pacer';
 import type { Day } from '@/domain/time';
 import type { Format } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
@@ -12,6 +13,7 @@ import {
   type Figure,
   figures,
   heading,
+  longTable,
   remark,
   table,
   withSwatch,
@@ -47,7 +49,11 @@ export interface VehicleReport extends ReportFigures {
   receiptsLeftOut: number;
 }
 
-export function vehicleReport(report: VehicleReport, format: Format): PrintedDocument {
+export async function vehicleReport(
+  report: VehicleReport,
+  format: Format,
+  pace: Pace,
+): Promise<PrintedDocument> {
   const texts = reportTexts[format.locale.language];
   const terms = termTexts[format.locale.language];
   const { analysis, period, bars } = report;
@@ -67,7 +73,8 @@ export function vehicleReport(report: VehicleReport, format: Format): PrintedDoc
       markup`<div class="whole"><h2>${texts.spending}</h2>${stackedChart(bars, format)}</div>`,
       markup`<div class="whole"><h2>${texts.byCategory}</h2>${totalsTable(report, format)}</div>`,
     ],
-    report.listsEntries && markup`<h2>${texts.entries}</h2>${entriesTable(report, format)}`,
+    report.listsEntries &&
+      markup`<h2>${texts.entries}</h2>${await entriesTable(report, format, pace)}`,
     remark(
       report.receiptsLeftOut > 0 && texts.receiptsLeftOut(format.number(report.receiptsLeftOut)),
     ),
@@ -104,7 +111,11 @@ function totalsTable({ totals }: VehicleReport, format: Format): Content {
   return table(columns, totals);
 }
 
-function entriesTable({ analysis, entries, entryTexts }: VehicleReport, format: Format): Content {
+async function entriesTable(
+  { analysis, entries, entryTexts }: VehicleReport,
+  format: Format,
+  pace: Pace,
+): Promise<Content> {
   const texts = reportTexts[format.locale.language];
   const terms = termTexts[format.locale.language];
   const doubtful = new Set(markedReadings(analysis.log));
@@ -137,7 +148,7 @@ function entriesTable({ analysis, entries, entryTexts }: VehicleReport, format: 
     { title: terms.total, look: 'number', cell: total },
   ];
   return [
-    table(columns, entries),
+    await longTable(columns, entries, pace),
     remark(entries.some((one) => doubtful.has(one)) && texts.doubtful),
   ];
 }

@@ -3,6 +3,7 @@ import {
   listedOnly,
   type Mapping,
   type Part,
+  type Row,
   sectionsOf,
   type Source,
   type Table,
@@ -24,6 +25,9 @@ const unescaped = (text: string): string =>
     String.fromCharCode(Number.parseInt(code, 16)),
   );
 
+const unescapedRow = (row: Row): Row =>
+  row.cells.some((cell) => cell.includes('%u')) ? { ...row, cells: row.cells.map(unescaped) } : row;
+
 /** Headers are translated, so columns go by position. The web export has the vehicle first. */
 function partOf(table: Table, place: (width: number) => Mapping, more: Partial<Part>): Part {
   const isWeb = !/^\d+\D\d+\D\d+/.test(table.rows[0]?.cells[1] ?? '');
@@ -36,11 +40,7 @@ function partOf(table: Table, place: (width: number) => Mapping, more: Partial<P
   return {
     // The header is not valid CSV, and comes out short.
     headers: Array.from({ length: width + 2 }, (_, index) => table.headers[index] ?? ''),
-    rows: table.rows.map((row) =>
-      row.cells.some((cell) => cell.includes('%u'))
-        ? { line: row.line, cells: row.cells.map(unescaped) }
-        : row,
-    ),
+    rows: table.rows,
     columns: { ...Object.fromEntries(columns), ...(isWeb && { vehicle: 0 }) },
     distanceUnit: units.distanceUnit,
     // The web export can say "gal" over litres.
@@ -58,6 +58,7 @@ export const drivvo: Source = {
       return title && (SECTIONS.find(([, pattern]) => pattern.test(fold(title)))?.[0] ?? title);
     });
     if (!['fills', 'expenses', 'services'].some((name) => sections.has(name))) return null;
+    for (const table of sections.values()) table.rows = table.rows.map(unescapedRow);
     const costColumns = (width: number): Mapping => ({
       odometer: 0,
       date: 1,
@@ -112,7 +113,7 @@ export const drivvo: Source = {
     return {
       parts,
       vehicles: cars.map(({ cells: [name, , , make, model, plate, , tank] }) => ({
-        name: name && unescaped(name),
+        name,
         make,
         model,
         plate,

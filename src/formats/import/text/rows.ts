@@ -28,6 +28,7 @@ export async function textRows(bytes: Uint8Array, pace: Pace): Promise<Row[]> {
   const text = (await decodeText(bytes)).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) throw new Refusal('notText');
   if (text.slice(0, 80).includes(`"${BACKUP_FORMAT}"`)) throw new Refusal('backup');
+  await pace(0);
   const delimiter = delimiterOf(text);
   if (delimiter) return split(text, delimiter, pace);
   // Excel quotes each row whole when it saves a file that it could not split.

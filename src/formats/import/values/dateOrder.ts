@@ -1,3 +1,4 @@
+import type { Steps } from '@/domain/pacer';
 import { DAY } from '@/domain/time';
 import { DATE_ORDERS, type DateOrder, wallClockOf, type Written } from './dates';
 
@@ -7,19 +8,24 @@ export interface Dated {
   odometer: number;
 }
 
+interface Reading {
+  order: DateOrder;
+  times: (number | null)[];
+}
+
 /** The orders that fit all the dates of a column. With more than one, the owner has to say. */
-export function fittingOrders(all: readonly Dated[], now: number): DateOrder[] {
+export function* fittingOrders(all: readonly Dated[], now: number): Steps<DateOrder[]> {
   const open = all.filter(({ written }) => written.orders.length > 1);
-  const readings = DATE_ORDERS.filter((order) =>
-    open.some(({ written }) => written.orders.includes(order)),
-  ).map((order) => ({
-    order,
-    times: open.map(({ written }) => {
+  const readings: Reading[] = [];
+  for (const order of DATE_ORDERS) {
+    if (!open.some(({ written }) => written.orders.includes(order))) continue;
+    const times = open.map(({ written }) => {
       const time = wallClockOf(written, order);
       return time !== null && time < now + 366 * DAY ? time : null;
-    }),
-  }));
-  type Reading = (typeof readings)[number];
+    });
+    readings.push({ order, times });
+    yield;
+  }
   const onlyIn = (a: Reading, b: Reading): number =>
     a.times.filter((time, row) => time !== null && b.times[row] === null).length;
   // One stray date is a typo. Several that only the other order can read mean a mixed column.
