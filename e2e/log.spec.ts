@@ -19,6 +19,36 @@ test('chips combine, and search ignores case', async ({ app }) => {
   await expect.poll(() => app.timeline()).toEqual([expect.stringContaining('Parking')]);
 });
 
+test('a covered screen is out of reach, and comes back where it was', async ({ app, page }) => {
+  const many = Array.from({ length: 40 }, (_, cost) => anEntry({ type: 'parking', cost }));
+  await app.open({ Vehicle, Entry: many });
+  const rows = page.getByTestId('entry-row');
+  await rows.first().hover();
+  await page.mouse.wheel(0, 500);
+  const scrolled = () =>
+    page.evaluate(() =>
+      Math.max(...[...document.querySelectorAll('div')].map((one) => one.scrollTop)),
+    );
+  await expect.poll(scrolled).toBe(500);
+  await app.press('Fill up');
+  await expect(app.field('Odometer')).toBeFocused();
+  await expect(rows.filter({ visible: true })).toHaveCount(0);
+  await expect(page.locator('[role=tab]:visible')).toHaveCount(0);
+  await app.press('Back');
+  await expect(rows.first()).toBeVisible();
+  expect(await scrolled()).toBe(500);
+});
+
+test('a date in words lies on its field', async ({ app, page }) => {
+  await app.open({ Vehicle });
+  await app.press('Fill up');
+  const corner = async (selector: string) => {
+    const { x, y } = (await page.locator(selector).boundingBox())!;
+    return [Math.round(x), Math.round(y)];
+  };
+  expect(await corner('input[type=date] + div')).toEqual(await corner('input[type=date]'));
+});
+
 test('a low odometer warns, and a failed write keeps the form', async ({ app }) => {
   await app.open({ Vehicle, Entry });
   await sql`pragma query_only = on`.execute(app.db);

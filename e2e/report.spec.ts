@@ -102,3 +102,26 @@ test("the statement holds a quarter's home charges, as PDF and CSV", async ({
   await expect(paper.getByText('claims no validity')).toBeVisible();
   await paper.pdf({ path: info.outputPath('statement.pdf'), preferCSSPageSize: true });
 });
+
+test('a long report is whole when the print dialog opens', async ({ app, page }) => {
+  const Entry = Array.from({ length: 2000 }, (_, cost) =>
+    anEntry({ type: 'parking', cost, note: '🚗 Süd' }),
+  );
+  await app.open({ Vehicle: [aVehicle()], Entry });
+  await app.openTab('Statistics');
+  await app.press('Export PDF');
+  const notes = page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const watch = ({ target }: Event) => {
+          const printer = (target as HTMLIFrameElement).contentWindow;
+          if (!printer) return;
+          printer.print = () =>
+            resolve([...printer.document.querySelectorAll('.typed')].map((one) => one.textContent));
+        };
+        document.addEventListener('load', watch, true);
+      }),
+  );
+  await app.press('Create PDF');
+  expect(await notes).toEqual(Entry.map(({ note }) => note));
+});

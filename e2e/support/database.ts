@@ -7,6 +7,8 @@ export async function watchDatabase(context: BrowserContext): Promise<void> {
     const post = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (message) {
       if (message?.type === 'exec') self.sqliteWorker = { worker: this, dbId: message.payload.dbId, postedAt: performance.now() };
+      const step = /^(begin|commit|rollback)/.exec(message?.payload?.sql)?.[0];
+      if (step && !message.isFromTest) self.isAppInTransaction = step === 'begin';
       post.apply(this, arguments);
     };
   }`);
@@ -33,7 +35,17 @@ export function databaseOf(page: Page): Db {
               },
               { signal: stop.signal },
             );
-            worker.postMessage({ id, type: 'exec', payload: { dbId, ...statement } });
+            // Within the app's transaction, a write would be lost with it on a reload.
+            const post = (): unknown =>
+              (self as any).isAppInTransaction
+                ? setTimeout(post, 10)
+                : worker.postMessage({
+                    id,
+                    isFromTest: true,
+                    type: 'exec',
+                    payload: { dbId, ...statement },
+                  });
+            post();
           }),
         { sql, bind },
       ),

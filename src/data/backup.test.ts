@@ -102,6 +102,22 @@ test('a safety copy brings back rows and files, three are kept, and deleting the
   expect(await store.files.list()).toEqual([]);
 });
 
+test.each([2000, 4001])(
+  'a backup and a safety copy hold all pages of %i entries',
+  async (length) => {
+    const Entry = Array.from({ length }, (_, index) => anEntry({ note: `Süd ${index}` }));
+    const store = await openTestStore({ Vehicle: [aVehicle()], Entry });
+    const [before, backup] = [await contentsOf(store), await backUp(store)];
+    await restore(store, await backUp(await openTestStore()), 'replace');
+    await returnToCopy(store, (await listSafetyCopies(store.db))[0]!);
+    expect(await contentsOf(store)).toEqual(before);
+
+    const clean = await openTestStore();
+    await restore(clean, backup, 'replace');
+    expect(await contentsOf(clean)).toEqual(before);
+  },
+);
+
 test('a migration takes a copy that the new version can restore, and an older app refuses the result', async () => {
   const store = await openHousehold();
   const next = [

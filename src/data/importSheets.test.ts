@@ -83,6 +83,27 @@ test('a workbook is read sheet by sheet', async () => {
   ]);
 });
 
+test('a workbook that is parsed in many slices loses no cell at their edges', async () => {
+  const rows = Array.from({ length: 6000 }, (_, row) => [
+    new Date(Date.UTC(2000, 0, 1 + row)),
+    row + 1.25,
+    `Süd &amp; Nord ${row}`,
+  ]);
+  const head = ['Date', 'Total', 'Note'];
+  const { entries } = await importFile(
+    workbook({ One: [head, ...rows.slice(0, 3000)], Two: [head, ...rows.slice(3000)] }),
+  );
+  expect(entries.map(({ totalCost, note }) => [totalCost, note])).toEqual(
+    rows.map((_, row) => [row * 100 + 125, `Süd & Nord ${row}`]),
+  );
+});
+
+test('a workbook with broken XML is refused as damaged', async () => {
+  await expect(importFile(workbook({ One: [['</c>']], Two: [['Date']] }))).rejects.toMatchObject({
+    reason: 'damaged',
+  });
+});
+
 test('dates that fit two orders are asked about, unless the odometer tells', async () => {
   const open = await importFile('Date,Total\n03/04/2026,5\n05/06/2026,6');
   expect([open.lacks, open.questions.dateOrder?.choices, open.entries]).toEqual([

@@ -20,6 +20,8 @@ interface Props {
   onSwitch: (id: string) => unknown;
   onManage: () => void;
   onAdd: () => void;
+  /** A chance to read ahead while the owner chooses. */
+  onOpen?: () => void;
 }
 
 /** The title of each tab that shows one vehicle. `useVehicleSwitcher` gives its props. */
@@ -29,6 +31,7 @@ export function VehicleSwitcher({
   onSwitch,
   onManage,
   onAdd,
+  onOpen,
 }: Props): ReactNode {
   const texts = useTexts(commonTexts);
   const [isOpen, setOpen] = useState(false);
@@ -42,7 +45,10 @@ export function VehicleSwitcher({
     <>
       <Touchable
         aria-label={texts.switchVehicle(name)}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          setOpen(true);
+          onOpen?.();
+        }}
         style={styles.title}
       >
         <Text variant={isLargeText ? 'heading' : 'title'} numberOfLines={isLargeText ? 3 : 1}>

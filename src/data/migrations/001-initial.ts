@@ -70,7 +70,8 @@ export const initial: string[] = [
     importKey text,
     updatedAt integer not null
   ) strict`,
-  'create index EntryByTime on Entry (vehicleId, dateTime, odometerKm, type)',
+  // With all that the Timeline filters by, so that a search reads only the rows that it finds.
+  'create index EntryByTime on Entry (vehicleId, dateTime, odometerKm, type, place, note)',
   'create index EntryAbroad on Entry (foreignCurrency) where foreignCurrency is not null',
   'create index EntryByType on Entry (vehicleId, type, dateTime)',
   'create index EntryByChange on Entry (updatedAt)',

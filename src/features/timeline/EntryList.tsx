@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { Format } from '@/i18n/format';
 import { space } from '@/theme/metrics';
 import { Row, Stack } from '@/ui/Stack';
@@ -9,6 +9,9 @@ import { EntryRow } from './EntryRow';
 import { NoEntries } from './NoEntries';
 import type { Remark } from './remarks';
 import type { TimelineItem } from './useTimeline';
+
+/** A phone scrolls on a thread of its own and renders without a JIT, so it needs more in reserve. */
+const DRAW_DISTANCE = Platform.OS === 'web' ? 130 : 250;
 
 interface Props {
   items: TimelineItem[];
@@ -73,7 +76,7 @@ export const EntryList = memo(function EntryList(props: Props): ReactNode {
       overrideProps={{ initialDrawBatchSize: 14 }}
       contentContainerStyle={styles.inset}
       renderItem={renderItem}
-      drawDistance={250}
+      drawDistance={DRAW_DISTANCE}
     />
   );
 });

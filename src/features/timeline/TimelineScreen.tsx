@@ -1,7 +1,14 @@
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
+import type { Db } from '@/data/database';
 import { readMatchingIds, readUsedTypes } from '@/data/timeline';
 import { ENTRY_TYPES, type EntryType } from '@/domain/entry';
 import { useFormat, useTexts } from '@/i18n/context';
@@ -10,7 +17,7 @@ import { entryTexts } from '@/i18n/texts/entries';
 import { termTexts } from '@/i18n/texts/terms';
 import type { SlotProps } from '@/state/routes';
 import { useActiveVehicle } from '@/state/session';
-import { useRead, useStore } from '@/state/store';
+import { useStore } from '@/state/store';
 import { useVehicleSwitcher } from '@/state/vehicleSwitcher';
 import { Button, IconButton } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
@@ -21,12 +28,18 @@ import { Entries } from './Entries';
 import { SelectionActions } from './SelectionActions';
 import { TypeChips } from './TypeChips';
 import { useSelection } from './useSelection';
+import { timelineQuery } from './useTimeline';
+
+function usedTypesQuery(db: Db, vehicleId: string): UseQueryOptions<EntryType[]> {
+  return { queryKey: ['usedTypes', vehicleId], queryFn: () => readUsedTypes(db, vehicleId) };
+}
 
 export function TimelineScreen({ notices }: SlotProps): ReactNode {
   const texts = useTexts(entryTexts);
   const { entryType } = useTexts(termTexts);
   const common = useTexts(commonTexts);
   const { db } = useStore();
+  const client = useQueryClient();
   const vehicle = useActiveVehicle();
   const format = useFormat();
   const switcher = useVehicleSwitcher();
@@ -35,14 +48,19 @@ export function TimelineScreen({ notices }: SlotProps): ReactNode {
   const { selected, select, toggle } = useSelection(vehicle);
 
   const used =
-    useRead(['usedTypes', vehicle.id], () => readUsedTypes(db, vehicle.id), { keepsPrevious: true })
-      .data ?? [];
+    useQuery({ ...usedTypesQuery(db, vehicle.id), placeholderData: keepPreviousData }).data ?? [];
   const types = chosen.filter((type) => used.includes(type));
   const search = typed?.trim() ?? '';
   const namedTypes = ENTRY_TYPES.filter((type) =>
     entryType[type].toLowerCase().includes(search.toLowerCase()),
   );
   const filter = { vehicleId: vehicle.id, types, search, namedTypes };
+  const readOtherVehicles = (): void => {
+    for (const { id } of switcher.vehicles) {
+      void client.prefetchQuery(usedTypesQuery(db, id));
+      void client.prefetchInfiniteQuery(timelineQuery(db, { ...filter, vehicleId: id }));
+    }
+  };
 
   const header = selected
     ? {
@@ -61,7 +79,7 @@ export function TimelineScreen({ notices }: SlotProps): ReactNode {
     : {
         title:
           typed === null ? (
-            <VehicleSwitcher {...switcher} />
+            <VehicleSwitcher {...switcher} onOpen={readOtherVehicles} />
           ) : (
             <SearchField label={texts.search} value={typed} onChange={setTyped} />
           ),

@@ -1,5 +1,11 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+import type { Db } from '@/data/database';
 import {
   PAGE_SIZE,
   readTimelinePage,
@@ -41,13 +47,26 @@ interface Timeline {
   readMore: () => void;
 }
 
-export function useTimeline(filter: TimelineFilter): Timeline {
-  const { db } = useStore();
-  const { data, error, refetch, fetchNextPage } = useInfiniteQuery({
+type TimelineQuery = UseInfiniteQueryOptions<
+  TimelinePage,
+  Error,
+  InfiniteData<TimelinePage>,
+  unknown[],
+  number
+>;
+
+export function timelineQuery(db: Db, filter: TimelineFilter): TimelineQuery {
+  return {
     queryKey: ['timeline', filter],
     queryFn: ({ pageParam }) => readTimelinePage(db, filter, pageParam),
     initialPageParam: 0,
     getNextPageParam: (last, pages) => (last.entries.length === PAGE_SIZE ? pages.length : null),
+  };
+}
+
+export function useTimeline(filter: TimelineFilter): Timeline {
+  const { data, error, refetch, fetchNextPage } = useInfiniteQuery({
+    ...timelineQuery(useStore().db, filter),
     placeholderData: keepPreviousData,
   });
   const items = useMemo(() => data && withMonthHeaders(data.pages), [data]);
