@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { anEntry, aVehicle } from '@test/records';
+import { anEntry, aVehicle, fills } from '@test/records';
 import { expect, test } from './support/test';
 
 const Vehicle = [aVehicle()];
@@ -47,6 +47,13 @@ test('a date in words lies on its field', async ({ app, page }) => {
     return [Math.round(x), Math.round(y)];
   };
   expect(await corner('input[type=date] + div')).toEqual(await corner('input[type=date]'));
+});
+
+test('a smaller unit stays on the line of its figure', async ({ app, page }) => {
+  await app.open({ Vehicle, Entry: fills('10000 40 F; 10500 35 F') });
+  await app.openTab('Statistics');
+  const figure = page.getByTestId('figure-petrol').getByText(/^7\.0/);
+  expect((await figure.boundingBox())!.height).toBeLessThan(30);
 });
 
 test('a low odometer warns, and a failed write keeps the form', async ({ app }) => {

@@ -19,8 +19,11 @@ export function databaseOf(page: Page): Db {
   return createDb({
     execute: (sql, bind) =>
       page.evaluate(
-        (statement) =>
-          new Promise<any>((resolve, reject) => {
+        async (statement) => {
+          // Within the app's transaction, a write would be lost with it on a reload.
+          while ((self as any).isAppInTransaction)
+            await new Promise((resume) => setTimeout(resume, 10));
+          return new Promise<any>((resolve, reject) => {
             const { worker, dbId } = (self as any).sqliteWorker;
             const id = Math.random();
             const stop = new AbortController();
@@ -35,18 +38,14 @@ export function databaseOf(page: Page): Db {
               },
               { signal: stop.signal },
             );
-            // Within the app's transaction, a write would be lost with it on a reload.
-            const post = (): unknown =>
-              (self as any).isAppInTransaction
-                ? setTimeout(post, 10)
-                : worker.postMessage({
-                    id,
-                    isFromTest: true,
-                    type: 'exec',
-                    payload: { dbId, ...statement },
-                  });
-            post();
-          }),
+            worker.postMessage({
+              id,
+              isFromTest: true,
+              type: 'exec',
+              payload: { dbId, ...statement },
+            });
+          });
+        },
         { sql, bind },
       ),
   });

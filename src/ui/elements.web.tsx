@@ -44,6 +44,7 @@ const rules = {
   },
   letters$raw: {
     ...reset,
+    display: 'inline',
     font: '14px System',
     textAlign: 'start',
     unicodeBidi: 'plaintext',
