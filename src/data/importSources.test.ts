@@ -137,3 +137,14 @@ test.each([
   });
   expect((await importFile(APP_EXPORTS.fuelio, {}, store)).shares).toMatchObject([{ target }]);
 });
+
+test.each([
+  ['fuelio', /"(\d+)"/g, '"$1,00"'],
+  ['spritmonitor', /(?<=;)(\d+)(?=;)/g, '$1,00'],
+  ['spritmonitor', /(?<=;)(\d+)(?=;)/g, '$1E+00'],
+  ['simplyauto', /(?<=,)(\d+)(?=,)/g, '$1.0'],
+] as const)('the codes of %s mean the same once saved as decimals', async (name, code, saved) => {
+  const resaved = APP_EXPORTS[name].replace(code, saved);
+  expect(resaved).not.toBe(APP_EXPORTS[name]);
+  expect((await importFile(resaved)).lines).toEqual((await importFile(APP_EXPORTS[name])).lines);
+});

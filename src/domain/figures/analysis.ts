@@ -34,7 +34,7 @@ export function* analyseInSteps(vehicle: Vehicle, entries: readonly LogEntry[]):
     if (fills) fills.push(placed);
     else fillsByEnergy.set(energy, [placed]);
   }
-  trustReadings(log, fillsByEnergy);
+  yield* trustReadings(log, fillsByEnergy);
   yield;
 
   const energies = [...fillsByEnergy].map(([energy, fills]) => ({

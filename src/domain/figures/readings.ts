@@ -1,4 +1,5 @@
 import { type Energy, isExpense } from '../entry';
+import type { Steps } from '../pacer';
 import { median } from './median';
 import type { Placed } from './order';
 import { heaviestRisingRun } from './risingRun';
@@ -18,9 +19,10 @@ export function isSetAside({ reading, trusted }: Placed): boolean {
 }
 
 /** Sets `trusted` on the readings that figures may rest on. */
-export function trustReadings(log: Placed[], fillsByEnergy: Map<Energy, Placed[]>): void {
+export function* trustReadings(log: Placed[], fillsByEnergy: Map<Energy, Placed[]>): Steps<void> {
   const candidates = log.filter(({ reading }) => reading !== null);
   trustRisingRun(candidates);
+  yield;
 
   const [fills, secondEnergy] = fillsByEnergy.values();
   if (!fills || secondEnergy) return;

@@ -8,7 +8,7 @@ import { headerName } from './sheet/headers';
 import type { Part, Refinement, Role, Row, SkipReason } from './source';
 import { fittingOrders } from './values/dateOrder';
 import { type DateOrder, monthNamed, readWritten, type Written } from './values/dates';
-import { markOf, type NumberReader, numberReader } from './values/numbers';
+import { codeOf, markOf, type NumberReader, numberReader } from './values/numbers';
 import { NOTHING } from './values/words';
 
 const DISTANCES = ['odometer', 'trip', 'oldOdometer'] as const;
@@ -60,21 +60,19 @@ function textsOf({ cells }: Row, part: Part, roles: [Role, number][]): Refinemen
   );
 }
 
-function dateTextOf({
-  date,
-  day,
-  month = '',
-  year,
-  time,
-  hour = '',
-  minute = '',
-}: Refinement): string {
-  const calendar =
-    date ??
-    `${year?.length === 2 ? '20' : ''}${year}-${Number(month) || monthNamed(month)}-${Number(day)}`;
+function dayTextOf(texts: Refinement): string {
+  const [year = '', month = '', day] = [texts.year, texts.month, texts.day].map((text) =>
+    codeOf(text),
+  );
+  return `${year.length === 2 ? '20' : ''}${year}-${Number(month) || monthNamed(month)}-${Number(day)}`;
+}
+
+function dateTextOf(texts: Refinement): string {
+  const calendar = texts.date ?? dayTextOf(texts);
+  const [hour, minute] = [codeOf(texts.hour), codeOf(texts.minute)];
   const clock = /^\d/.test(hour)
     ? `${hour}:${/^\d/.test(minute) ? minute.padStart(2, '0') : '00'}`
-    : time;
+    : texts.time;
   return clock && !NOTHING.test(clock) && !calendar.includes(':')
     ? `${calendar} ${clock}`
     : calendar;

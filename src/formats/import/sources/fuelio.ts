@@ -7,6 +7,7 @@ import {
   type Source,
   tableUnder,
 } from '../source';
+import { codeOf } from '../values/numbers';
 import { unitsNamedIn } from '../values/words';
 
 const UNITS = ['l', 'us gal', 'uk gal', 'kwh', 'kg'];
@@ -21,7 +22,7 @@ const CATEGORIES: Record<string, string> = {
   31: 'insurance',
 };
 
-function fuelOf(code = ''): string | undefined {
+function fuelOf(code: string): string | undefined {
   return code === '216' || code === '217'
     ? 'adblue'
     : FUELS_BY_HUNDRED[Math.floor(Number(code) / 100)] || undefined;
@@ -38,7 +39,10 @@ export const fuelio: Source = {
     if (!log) return null;
     const [car] = recordsOf(sections.get('vehicle'));
     const categories = new Map(
-      recordsOf(sections.get('costcategories')).map((get) => [get(/^costtypeid/), get(/^name/)]),
+      recordsOf(sections.get('costcategories')).map((get) => [
+        codeOf(get(/^costtypeid/)),
+        get(/^name/),
+      ]),
     );
     const costs = sections.get('costs') ?? NO_TABLE;
     const [tank, template, income] = [
@@ -50,8 +54,8 @@ export const fuelio: Source = {
       [/^fuelunit$/, /^tank1type/],
       [/^fuelunittank2/, /^tank2type/],
     ].map(([unit = /^$/, type = /^$/]) => ({
-      unit: UNITS[Number(car?.(unit))],
-      fuel: fuelOf(car?.(type)),
+      unit: UNITS[Number.parseInt(codeOf(car?.(unit)))],
+      fuel: fuelOf(codeOf(car?.(type))),
     }));
     const units = unitsNamedIn(log.headers[1], log.headers[2]);
     const pattern = car?.(/dateformat/) ?? '';
@@ -89,17 +93,17 @@ export const fuelio: Source = {
           holds: 'fuel',
           zeroIsNoPrice: true,
           refine(cell) {
-            const own = tanks[cell(tank) === '2' ? 1 : 0];
+            const own = tanks[codeOf(cell(tank)) === '2' ? 1 : 0];
             const unit =
               own?.unit ??
-              (/^(kg|kwh)$/i.test(log.headers[2] ?? '') && cell(tank) !== '2'
+              (/^(kg|kwh)$/i.test(log.headers[2] ?? '') && codeOf(cell(tank)) !== '2'
                 ? log.headers[2]
                 : '');
             // 2 is an estimated level, and so no full tank.
             return {
               vehicle,
               unit,
-              fuel: fuelOf(cell('fuel')) ?? own?.fuel ?? '',
+              fuel: fuelOf(codeOf(cell('fuel'))) ?? own?.fuel ?? '',
               full: cell('full').replace(/^2.*/, '0'),
             };
           },
@@ -117,9 +121,9 @@ export const fuelio: Source = {
           holds: 'other',
           refine: (cell) => ({
             vehicle,
-            type: CATEGORIES[cell('type')] ?? categories.get(cell('type')) ?? '',
-            isIncome: cell(income) === '1',
-            skip: cell(template) === '1' ? 'template' : undefined,
+            type: CATEGORIES[codeOf(cell('type'))] ?? categories.get(codeOf(cell('type'))) ?? '',
+            isIncome: codeOf(cell(income)) === '1',
+            skip: codeOf(cell(template)) === '1' ? 'template' : undefined,
           }),
         },
       ],

@@ -1,4 +1,5 @@
 import { columnNamed, named, type Part, type Source, tableUnder } from '../source';
+import { codeOf } from '../values/numbers';
 
 const [FUEL, SERVICE, ODOMETER_NOTE] = ['0', '1', '4'];
 
@@ -26,7 +27,7 @@ export const simplyAuto: Source = {
     const ofKind = (isOwn: (kind: string) => boolean, more: Partial<Part>): Part => ({
       headers,
       columns,
-      rows: table.rows.filter(({ cells }) => isOwn(cells[kind] || FUEL)),
+      rows: table.rows.filter(({ cells }) => isOwn(codeOf(cells[kind]) || FUEL)),
       ...more,
     });
     return {

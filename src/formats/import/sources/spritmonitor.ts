@@ -1,4 +1,5 @@
 import { named, type Source, tableUnder } from '../source';
+import { codeOf } from '../values/numbers';
 
 const FUELS: [fuel: string, codes: number[]][] = [
   ['diesel', [1, 2, 3, 4, 25, 26]],
@@ -69,10 +70,10 @@ export const spritmonitor: Source = {
             zeroIsNoPrice: true,
             distanceUnit: fills.headers.some((header) => /^km/i.test(header)) ? 'km' : undefined,
             refine: (cell) => ({
-              full: cell('full') === PARTIAL ? '0' : '1',
-              missed: cell('full') === INVALID || cell('full') === FIRST ? '1' : '0',
+              full: codeOf(cell('full')) === PARTIAL ? '0' : '1',
+              missed: [INVALID, FIRST].includes(codeOf(cell('full'))) ? '1' : '0',
               fuel:
-                FUELS.find(([, codes]) => codes.includes(Number(cell('fuel'))))?.[0] ??
+                FUELS.find(([, codes]) => codes.includes(Number(codeOf(cell('fuel')))))?.[0] ??
                 cell('fuel'),
             }),
           },

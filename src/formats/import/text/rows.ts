@@ -7,7 +7,7 @@ import { decodeText } from './encoding';
 
 /** The comma comes last, since it also marks decimals. */
 const DELIMITERS = ['\t', ';', '|', ','];
-const ROWS_AT_ONCE = 4000;
+const ROWS_AT_ONCE = 2000;
 /** Headers, titles and lists of categories come on top of the data rows. */
 const SPARE_ROWS = 1000;
 
@@ -56,6 +56,7 @@ async function split(original: string, delimiter: string, pace: Pace): Promise<R
       rows.push({ line, cells: delimiter === ' ' ? trimmed.filter(Boolean) : trimmed });
   };
 
+  await pace(0);
   let line = 1;
   for (let cursor = 0; cursor < text.length;) {
     const { data, errors, meta } = Papa.parse<string[]>(text.slice(cursor), {

@@ -69,6 +69,12 @@ export function numberReader(
   };
 }
 
+/** A code or a part of a date, which a spreadsheet may have saved as "2.0", "2,00" or "2E+00". */
+export function codeOf(text = ''): string {
+  const code = /[.,e]/i.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return Number.isInteger(code) ? String(code) : text;
+}
+
 /** For judging a column. NaN where there is no number. */
 export function roughValues(
   texts: readonly string[],
