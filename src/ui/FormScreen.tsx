@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { useTexts } from '@/i18n/context';
 import { commonTexts } from '@/i18n/texts/common';
 import { Banner } from './Banner';
@@ -22,8 +22,16 @@ interface Props extends Omit<ScreenProps, 'footer'> {
   onDiscard?: () => Promise<void>;
 }
 
+/** A finished form is about to go, and drawing its fields once more would delay that. */
+const Fields = memo(
+  function Fields({ children }: { children: ReactNode; isFinished: boolean }): ReactNode {
+    return children;
+  },
+  (_, next) => next.isFinished,
+);
+
 /** A form with Save above the keyboard. Leaving it with changes asks first. */
-export function FormScreen({ form, onFinished, onDiscard, ...screen }: Props): ReactNode {
+export function FormScreen({ form, onFinished, onDiscard, children, ...screen }: Props): ReactNode {
   const texts = useTexts(commonTexts);
   const navigation = useNavigation();
   const { confirm, showFailure } = useDialogs();
@@ -47,7 +55,9 @@ export function FormScreen({ form, onFinished, onDiscard, ...screen }: Props): R
             <Button label={texts.save} onPress={form.submit} />
           </>
         }
-      />
+      >
+        <Fields isFinished={form.isFinished}>{children}</Fields>
+      </Screen>
       {form.isFinished && <Leave leave={onFinished ?? (() => navigation.goBack())} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/context';
 import { valueAxis } from '@/theme/axis';
@@ -33,6 +33,8 @@ export function ScrollingBars({
 }: Props): ReactNode {
   const format = useFormat();
   const { accentSoft } = useColors();
+  // The earlier pages are mostly out of sight, so they follow a moment later.
+  const earlierCategories = useDeferredValue(categories);
   const { pages, axis } = useMemo(() => {
     const newestFirst = [];
     for (let end = stacks.length; end > 0; end -= BARS_PER_PAGE) {
@@ -94,7 +96,7 @@ export function ScrollingBars({
             <View aria-hidden testID="bars" style={styles.bars}>
               <StackedBars
                 stacks={item.stacks}
-                categories={categories}
+                categories={item === pages[0] ? categories : earlierCategories}
                 axis={axis}
                 width={item.stacks.length * BAR_WIDTH}
                 height={HEIGHT}
