@@ -3,7 +3,7 @@ import { pacer } from '@/domain/pacer';
 import { today } from '@/domain/time';
 import { writeBackup } from '@/formats/backup/writeBackup';
 import type { OutgoingDocument } from '@/platform/documents.types';
-import { eachPage } from './snapshot';
+import { eachRowPage } from './snapshot';
 import type { Store } from './store';
 
 export const BACKUP_PREFIX = 'vehicle-expense-log-';
@@ -41,7 +41,9 @@ export function backupDocument({ db, files, now }: Store, options: Options): Out
         {
           createdAt: now(),
           eachPage: (table, take) =>
-            eachPage(trx, table, (rows) => take(rows).then(() => advance(rows.length))),
+            eachRowPage(trx, table, 'leftOut', (rows) =>
+              take(rows).then(() => advance(rows.length)),
+            ),
           async eachFile(take) {
             for (const name of names) {
               await take(name, await files.read(name));

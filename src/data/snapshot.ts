@@ -41,26 +41,37 @@ export async function eachPackedPage(
   }
 }
 
-/** Hands over all rows of a table. */
-export async function eachPage<Table extends OwnTable>(
+type Take<Row> = (rows: Row[]) => Promise<void> | void;
+
+/** Hands over all rows of a table. Leaving out their empty fields is much quicker. */
+export async function eachRowPage(
   db: Db,
-  table: Table,
-  take: (rows: OwnTables[Table][]) => Promise<void> | void,
+  table: OwnTable,
+  emptyFields: 'null' | 'leftOut',
+  take: Take<object>,
 ): Promise<void> {
   const columns = (await columnsOf(db, table)).filter(
     (name) => table !== 'Settings' || name !== 'id',
   );
-  const blank: Record<string, unknown> = Object.fromEntries(columns.map((name) => [name, null]));
-  const unpack = (values: unknown[]): unknown => {
-    const row = { ...blank };
+  const blank = Object.fromEntries(columns.map((name) => [name, null]));
+  const unpack = (values: unknown[]): object => {
+    const row: Record<string, unknown> = emptyFields === 'null' ? { ...blank } : {};
     columns.forEach((name, at) => {
       if (values[at] !== null) row[name] = values[at];
     });
     return decodeRow(row);
   };
   await eachPackedPage(db, table, columns, (packed) =>
-    take((JSON.parse(packed) as unknown[][]).map(unpack) as OwnTables[Table][]),
+    take((JSON.parse(packed) as unknown[][]).map(unpack)),
   );
+}
+
+export function eachPage<Table extends OwnTable>(
+  db: Db,
+  table: Table,
+  take: Take<OwnTables[Table]>,
+): Promise<void> {
+  return eachRowPage(db, table, 'null', take as Take<object>);
 }
 
 export async function readSnapshot(db: Db): Promise<Snapshot> {

@@ -5,7 +5,7 @@ export const BACKUP_FORMAT = 'vehicle-expense-log';
 export const BACKUP_VERSION = 1;
 
 /** A backup shows decimals where the database holds integers. A field's name gives its scale. */
-const SCALES: Partial<Record<string, number>> = {
+const SCALES = {
   totalCost: SCALE.money,
   foreignTotal: SCALE.money,
   fee: SCALE.money,
@@ -26,14 +26,17 @@ const SCALES: Partial<Record<string, number>> = {
   allowanceKm: SCALE.distance,
   exchangeRate: SCALE.rate,
 };
+const SCALE_BY_FIELD = new Map(Object.entries(SCALES));
 
 function converted(
   value: unknown,
   convert: (amount: number, scale: number) => number,
   field = '',
 ): unknown {
-  if (typeof value === 'number')
-    return Object.hasOwn(SCALES, field) ? convert(value, SCALES[field] ?? 1) : value;
+  if (typeof value === 'number') {
+    const scale = SCALE_BY_FIELD.get(field);
+    return scale ? convert(value, scale) : value;
+  }
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map((item) => converted(item, convert));
   const row: Record<string, unknown> = {};

@@ -17,13 +17,11 @@ export async function writeBackup(
   const checksum = new Checksum();
   let separator = '';
   const lines = (place: string, values: readonly unknown[]): Promise<void> => {
-    let text = '';
-    for (const value of values) {
-      const json = JSON.stringify(value);
-      checksum.add(place, json);
-      text += `${separator}\n${json}`;
-      separator = ',';
-    }
+    const texts = values.map((value) => JSON.stringify(value));
+    for (const json of texts) checksum.add(place, json);
+    if (texts.length === 0) return Promise.resolve();
+    const text = `${separator}\n${texts.join(',\n')}`;
+    separator = ',';
     return append(text);
   };
   const open = (text: string): Promise<void> => {
