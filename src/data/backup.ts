@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { pacer } from '@/domain/pacer';
 import { today } from '@/domain/time';
 import { writeBackup } from '@/formats/backup/writeBackup';
 import type { OutgoingDocument } from '@/platform/documents.types';
@@ -34,9 +33,8 @@ export function backupDocument({ db, files, now }: Store, options: Options): Out
         .select(sql<number>`count(*)`.as('entries'))
         .executeTakeFirstOrThrow();
       let done = 0;
-      const pace = pacer(onProgress);
-      const advance = (work: number): Promise<void> =>
-        pace((done += work) / (1 + entries + names.length * FILE_WEIGHT));
+      const advance = (work: number): void =>
+        onProgress?.((done += work) / (1 + entries + names.length * FILE_WEIGHT));
       await writeBackup(
         {
           createdAt: now(),
@@ -47,7 +45,7 @@ export function backupDocument({ db, files, now }: Store, options: Options): Out
           async eachFile(take) {
             for (const name of names) {
               await take(name, await files.read(name));
-              await advance(FILE_WEIGHT);
+              advance(FILE_WEIGHT);
             }
           },
         },

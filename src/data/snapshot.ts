@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type QueryResult, sql } from 'kysely';
 import {
   emptySnapshot,
   OWN_TABLES,
@@ -10,6 +10,8 @@ import { decodeRow } from './columns';
 import { type Db, started } from './database';
 
 const PAGE_ROWS = 2000;
+
+type Page = { packed: string; last: number; count: number };
 
 export async function columnsOf(db: Db, table: string): Promise<string[]> {
   const { rows } = await sql<{
@@ -26,11 +28,12 @@ export async function eachPackedPage(
   take: (packed: string) => Promise<void> | void,
 ): Promise<void> {
   const values = sql.join(columns.map((name) => sql.id(name)));
-  const readPage = (after: number) =>
-    sql<{ packed: string; last: number; count: number }>`
+  const query = sql`
     select json_group_array(json_array(${values})) as packed, max(position) as last, count(*) as count
-    from (select rowid as position, * from ${sql.id(table)} where rowid > ${after}
-      order by rowid limit ${PAGE_ROWS})`.execute(db);
+    from (select rowid as position, * from ${sql.id(table)} where rowid > ?
+      order by rowid limit ?)`.compile(db);
+  const readPage = (after: number): Promise<QueryResult<Page>> =>
+    db.executeQuery<Page>({ ...query, parameters: [after, PAGE_ROWS] });
   for (let next = readPage(0); ;) {
     const [page] = (await next).rows;
     if (!page?.count) return;

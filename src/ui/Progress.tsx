@@ -30,11 +30,18 @@ type Track = <Result>(
 ) => Promise<Result>;
 type Shown = { label: string; share: number } | null;
 
+/** For shorter work the bar would only flash, and slow it down. */
+const BRIEF_MS = 200;
+
 /** The bar keeps its own state, so that a report does not draw the whole screen again. */
 export function useProgress(): [bar: ReactNode, track: Track] {
   const show = useRef<(shown: Shown) => void>(null);
-  const track: Track = (label, work) =>
-    work((share) => show.current?.({ label, share })).finally(() => show.current?.(null));
+  const track: Track = (label, work) => {
+    const showsFrom = Date.now() + BRIEF_MS;
+    return work((share) => {
+      if (Date.now() >= showsFrom) show.current?.({ label, share });
+    }).finally(() => show.current?.(null));
+  };
   return [<RunningBar ref={show} />, track];
 }
 
