@@ -37,7 +37,7 @@ function matches({ vehicleId, types, search, namedTypes }: TimelineFilter): RawB
       : `[${letter.toLowerCase()}${letter === ']' ? '' : letter.toUpperCase()}]`,
   );
   const pattern = `*${letters.join('')}*`;
-  // LIKE is many times quicker, so it sifts first.
+  // LIKE is about twice as quick, so it sifts first.
   const roughly = `%${search.replace(/[^a-zA-Z0-9]/gu, '_')}%`;
   const holds = (column: 'note' | 'place'): RawBuilder<boolean> =>
     sql`(${sql.id(column)} like ${roughly} and ${sql.id(column)} glob ${pattern})`;

@@ -1,5 +1,5 @@
 // react-native-web gives each View and Text a dozen hooks and a paint layer of its own. Most of a
-// screen needs neither, and draws twice as fast as plain elements with the same class names.
+// screen needs neither, and draws faster as plain elements with the same class names.
 import type { CSSProperties } from 'react';
 import { StyleSheet } from 'react-native';
 import type * as Phone from './elements';

@@ -191,7 +191,6 @@ export async function interpret(
       ),
     );
   }
-  await pace(0.5);
   // One table of a file settles the order for the others.
   const settled = parts.find(({ dateOrders }) => dateOrders.length === 1)?.dateOrders[0];
   const openOrders = parts.find(

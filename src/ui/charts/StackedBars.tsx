@@ -32,7 +32,6 @@ export function StackedBars({ stacks, categories, axis, width, height }: Props):
       series: categories
         .filter((category) => stacks.some((stack) => category in stack))
         .map((category) => ({
-          id: category,
           type: 'bar',
           stack: 'cost',
           silent: true,
