@@ -1,4 +1,4 @@
-import { eachPaced, type Pace } from '@/domain/pacer';
+import { eachPaced, type Pace, stage } from '@/domain/pacer';
 import type { Details } from '@/formats/import/fileVehicle';
 import type { Db } from './database';
 import { deviceValue } from './deviceState';
@@ -53,17 +53,12 @@ export async function storeImport(
         await saveRecords(trx, 'Vehicle', [{ ...vehicle, id: vehicleId }], past.at);
       if (index === 0) await activeVehicleId.write(trx, vehicleId);
       // The import's UUID with a counter at its end: rising ids keep the index quick to fill.
-      await eachPaced(
-        entries,
-        pace,
-        (entry) => {
-          entry.id = past.id.slice(0, -6) + (count++).toString(16).padStart(6, '0');
-          entry.vehicleId = vehicleId;
-          entry.importId = past.id;
-          entry.updatedAt = past.at;
-        },
-        [0, 0],
-      );
+      await eachPaced(entries, stage(pace, 0, 0), (entry) => {
+        entry.id = past.id.slice(0, -6) + (count++).toString(16).padStart(6, '0');
+        entry.vehicleId = vehicleId;
+        entry.importId = past.id;
+        entry.updatedAt = past.at;
+      });
       await upsertRows(trx, 'Entry', entries, (left) => pace((count - left) / past.entries));
     }
     await trx.updateTable('Settings').set({ currency: plan.currency }).execute();

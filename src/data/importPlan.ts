@@ -5,7 +5,7 @@ import { analyseInSteps } from '@/domain/figures/analysis';
 import { summarise, type Summary } from '@/domain/figures/summary';
 import { fold } from '@/domain/fold';
 import { type Comparable, duplicateDetector } from '@/domain/importDuplicates';
-import { eachPaced, type Pace, runPaced } from '@/domain/pacer';
+import { eachPaced, type Pace, runPaced, stage } from '@/domain/pacer';
 import { SAMPLE } from '@/domain/sample';
 import { buildVehicle, burnsFuel, takesCharge, type Vehicle } from '@/domain/vehicle';
 import { type Details, detailsOf, driveOf } from '@/formats/import/fileVehicle';
@@ -141,7 +141,7 @@ export async function planImport(
   const groups = new Map<string, FileEntry[]>();
   const group = (row: FileEntry): unknown =>
     groups.get(row.vehicle)?.push(row) ?? groups.set(row.vehicle, [row]);
-  await eachPaced(rows, pace, group, [1, 1]);
+  await eachPaced(rows, stage(pace, 1, 1), group);
 
   const { skipped, distanceUnit, volumeUnit } = interpretation;
   const skip = ({ line, sheet }: FileEntry, reason: Skipped['reason']): void =>
@@ -190,22 +190,17 @@ export async function planImport(
       duplicateDetector(existing ? await readComparables(db, target) : []);
     detectors.set(target, isDuplicate);
     const entries: Entry[] = [];
-    await eachPaced(
-      own,
-      pace,
-      (row) => {
-        const { entry, deal, tariff } = row;
-        if (target === NO_VEHICLE) return skip(row, 'notChosen');
-        if (deal) return skip(row, deal);
-        if (isDuplicate(entry)) return skip(row, 'duplicate');
-        if (entry.type === 'fuel')
-          entry.unit = unitOf((entry.fuelType ??= vehicle.fuelType ?? 'petrol'));
-        if (entry.type === 'charge')
-          entry.tariffId = tariffs.find((known) => known.name === tariff)?.id ?? null;
-        entries.push(entry);
-      },
-      [1, 1],
-    );
+    await eachPaced(own, stage(pace, 1, 1), (row) => {
+      const { entry, deal, tariff } = row;
+      if (target === NO_VEHICLE) return skip(row, 'notChosen');
+      if (deal) return skip(row, deal);
+      if (isDuplicate(entry)) return skip(row, 'duplicate');
+      if (entry.type === 'fuel')
+        entry.unit = unitOf((entry.fuelType ??= vehicle.fuelType ?? 'petrol'));
+      if (entry.type === 'charge')
+        entry.tariffId = tariffs.find((known) => known.name === tariff)?.id ?? null;
+      entries.push(entry);
+    });
     const analysis = await runPaced(analyseInSteps(vehicle, entries), () => pace(1));
     await pace(1);
     const summary = summarise(analysis, { tariffs: [], fuelFactors: [] });

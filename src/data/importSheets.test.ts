@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import { APP_EXPORTS } from '@test/appExports';
 import { importFile } from '@test/importing';
 import { anEntry, aVehicle } from '@test/records';
@@ -9,6 +9,7 @@ import { undoImport } from './import';
 import { readSnapshot } from './snapshot';
 import { fraction } from '@/domain/exact';
 import { Refusal } from '@/formats/import/refusal';
+import { readSheets } from '@/formats/import/text/sheets';
 
 const linesOf = async (...args: Parameters<typeof importFile>) => (await importFile(...args)).lines;
 const TWO_FILLS = ['2026-03-14 petrol 10500 40.5 72.86 F', '2026-03-28 petrol 11100 30 54 F'];
@@ -175,6 +176,32 @@ test('past a limit the file is refused, also when it is zipped', async () => {
   await expect(
     importFile(zipSync({ 'log.csv': new Uint8Array(50_000_001) }, { level: 1 })),
   ).rejects.toMatchObject({ reason: 'tooLarge' });
+});
+
+test('a zip file that was cut off, changed or understates a size is refused', async () => {
+  const log = strToU8('Date,Total\n2026-01-01,71.5\n');
+  const zip = () =>
+    Buffer.from(zipSync({ 'log.csv': log, 'empty.txt': log.slice(0, 0) }, { level: 0 }));
+  expect((await importFile(zip())).entries).toMatchObject([{ totalCost: 7150 }]);
+  const [changed, understated] = [zip(), zip()];
+  changed.write('72.5', changed.indexOf('71.5'));
+  understated.writeUInt32LE(5, understated.indexOf('PK\x01\x02') + 24);
+  for (const bytes of [zip().subarray(0, -30), changed, understated])
+    await expect(importFile(bytes)).rejects.toMatchObject({ reason: 'damaged' });
+});
+
+test('a long workbook is read in many steps, its progress only rises, and no letter is split', async () => {
+  const note = 'ö€😀'.repeat(40);
+  const rows = Array.from({ length: 2000 }, (_, index) => [index, note]);
+  const shares: number[] = [];
+  const sheets = await readSheets(workbook({ A: rows, B: rows }), async (share) => {
+    shares.push(share);
+  });
+  expect(sheets.map((sheet) => sheet.rows.map(({ cells }) => cells))).toEqual(
+    Array(2).fill(rows.map((cells) => cells.map(String))),
+  );
+  expect(shares.filter((share) => share < 0.1).length).toBeGreaterThan(20);
+  expect(shares).toEqual([...shares].sort((a, b) => a - b));
 });
 
 test('a log gives the same entries in any dialect', async () => {

@@ -1,6 +1,5 @@
 const SLICE_MS = 20;
 const ITEMS_AT_ONCE = 500;
-const CHARACTERS_AT_ONCE = 50_000;
 
 /** Call the result often during long work. Now and then it reports progress and lets input through. */
 export function pacer(onProgress?: (share: number) => void): (share: number) => Promise<void> {
@@ -15,30 +14,22 @@ export function pacer(onProgress?: (share: number) => void): (share: number) => 
 
 export type Pace = ReturnType<typeof pacer>;
 
-/** `Array.forEach` for long lists. It reports progress from `from` to `to`. */
+/** For a part of the work, which takes the progress from `from` to `to`. */
+export function stage(pace: Pace, from: number, to: number): Pace {
+  return (share) => pace(from + (to - from) * share);
+}
+
+/** `Array.forEach` for long lists. */
 export async function eachPaced<Item>(
   items: readonly Item[],
   pace: Pace,
   visit: (item: Item, index: number) => void,
-  [from, to] = [0, 1],
 ): Promise<void> {
   for (let start = 0; start < items.length; start += ITEMS_AT_ONCE) {
-    await pace(from + ((to - from) * start) / items.length);
+    await pace(start / items.length);
     items
       .slice(start, start + ITEMS_AT_ONCE)
       .forEach((item, offset) => visit(item, start + offset));
-  }
-}
-
-/** Hands a long text to a streaming parser. */
-export async function eachSlice(
-  text: string,
-  pace: Pace,
-  write: (slice: string) => void,
-): Promise<void> {
-  for (let start = 0; start < text.length; start += CHARACTERS_AT_ONCE) {
-    await pace(start / text.length);
-    write(text.slice(start, start + CHARACTERS_AT_ONCE));
   }
 }
 

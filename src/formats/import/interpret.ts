@@ -1,7 +1,7 @@
 import { isFill } from '@/domain/entry';
 import { type Exact, fraction, round, SCALE, times } from '@/domain/exact';
 import { importKeyOf } from '@/domain/importDuplicates';
-import { eachPaced, type Pace } from '@/domain/pacer';
+import { eachPaced, type Pace, stage } from '@/domain/pacer';
 import {
   DISTANCE_UNITS,
   type DistanceUnit,
@@ -88,7 +88,7 @@ async function unitQuestions(
       if ((row.numbers.odometer ?? row.numbers.trip)?.numerator)
         distanceUnits.add(distanceUnitOf(row, part));
     };
-    await eachPaced(rows, pace, look, [0.5, 0.5]);
+    await eachPaced(rows, stage(pace, 0.5, 0.5), look);
   }
   const choices =
     open.has(undefined) && !usual.isElectric
@@ -185,10 +185,9 @@ export async function interpret(
   const parts: ReadPart[] = [];
   for (const [index, original] of file.parts.entries()) {
     const part = { ...original, columns: answers.mappings?.[index] ?? original.columns };
+    const own = stage(pace, index / file.parts.length / 2, (index + 1) / file.parts.length / 2);
     parts.push(
-      await readPart(original.source === handKept ? withHeaderUnits(part) : part, usual, (share) =>
-        pace(share / 2),
-      ),
+      await readPart(original.source === handKept ? withHeaderUnits(part) : part, usual, own),
     );
   }
   // One table of a file settles the order for the others.
@@ -232,27 +231,22 @@ export async function interpret(
       now: usual.now,
     };
     for (const one of read.skipped) skipped.push({ ...one, ...sheet });
-    await eachPaced(
-      read.rows,
-      pace,
-      (row) => {
-        const result = rowEntry(row, part, defaults);
-        if (typeof result === 'string')
-          return void skipped.push({ line: row.line, reason: result, ...sheet });
-        // Before readings are counted back or amounts converted, so that other answers still match.
-        Object.assign(result.entry, {
-          importedFrom: source.id,
-          importKey: importKeyOf(result.entry),
-        });
-        rows.push(Object.assign(result, sheet));
-        if (countsTrips)
-          trips
-            .set(result.vehicle, trips.get(result.vehicle) ?? [])
-            .get(result.vehicle)
-            ?.push(result);
-      },
-      [0.5, 1],
-    );
+    await eachPaced(read.rows, stage(pace, 0.5, 1), (row) => {
+      const result = rowEntry(row, part, defaults);
+      if (typeof result === 'string')
+        return void skipped.push({ line: row.line, reason: result, ...sheet });
+      // Before readings are counted back or amounts converted, so that other answers still match.
+      Object.assign(result.entry, {
+        importedFrom: source.id,
+        importKey: importKeyOf(result.entry),
+      });
+      rows.push(Object.assign(result, sheet));
+      if (countsTrips)
+        trips
+          .set(result.vehicle, trips.get(result.vehicle) ?? [])
+          .get(result.vehicle)
+          ?.push(result);
+    });
   }
   for (const own of trips.values()) {
     const answered = trips.size === 1 ? answers.latestReading : undefined;

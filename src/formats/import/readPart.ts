@@ -3,7 +3,7 @@ import { approximate, type Exact, fraction, times } from '@/domain/exact';
 import { median } from '@/domain/figures/median';
 import { fold } from '@/domain/fold';
 import type { DecimalMark } from '@/domain/numberText';
-import { eachPaced, type Pace, runPaced, type Steps } from '@/domain/pacer';
+import { eachPaced, type Pace, runPaced, stage, type Steps } from '@/domain/pacer';
 import { headerName } from './sheet/headers';
 import type { Part, Refinement, Role, Row, SkipReason } from './source';
 import { fittingOrders } from './values/dateOrder';
@@ -137,7 +137,7 @@ export async function readPart(
     number,
   ][];
   const all: Refinement[] = [];
-  await eachPaced(part.rows, pace, (row) => all.push(textsOf(row, part, roles)), [0, 0.3]);
+  await eachPaced(part.rows, stage(pace, 0, 0.3), (row) => all.push(textsOf(row, part, roles)));
   const readers = await runPaced(readersOf(all, part), () => pace(0.3));
   const rows: ReadRow[] = [];
   const skipped: ReadPart['skipped'] = [];
@@ -158,16 +158,11 @@ export async function readPart(
     }
     return { line, texts, written, numbers };
   };
-  await eachPaced(
-    part.rows,
-    pace,
-    (row, index) => {
-      const result = read(row, all[index] ?? {});
-      if (typeof result === 'string') skipped.push({ line: row.line, reason: result });
-      else rows.push(result);
-    },
-    [0.3, 1],
-  );
+  await eachPaced(part.rows, stage(pace, 0.3, 1), (row, index) => {
+    const result = read(row, all[index] ?? {});
+    if (typeof result === 'string') skipped.push({ line: row.line, reason: result });
+    else rows.push(result);
+  });
 
   await pace(1);
   const scale = part.isExact ? fraction(1) : priceScaleOf(rows, part, context.currency);

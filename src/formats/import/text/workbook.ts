@@ -4,11 +4,12 @@ import parseSpreadsheetContents, {
   type ParseXml,
 } from '@workbook-reader/xlsx/parseSpreadsheetContents';
 import parseXmlStream from '@workbook-reader/xml/parseXmlStream';
-import { eachPaced, eachSlice, type Pace } from '@/domain/pacer';
+import { eachPaced, type Pace, stage } from '@/domain/pacer';
 import { Refusal } from '../refusal';
 import type { Row, Sheet } from '../source';
 
 const PARSING_SHARE = 0.85;
+const BYTES_AT_ONCE = 50_000;
 
 function cellText(value: unknown): string {
   if (typeof value === 'number') {
@@ -25,30 +26,52 @@ function cellText(value: unknown): string {
   return clock === '00:00:00' ? day : `${day} ${clock}`;
 }
 
-export async function workbookSheets(
-  members: Record<string, Uint8Array>,
+function parseWorkbook(
+  members: Map<string, Uint8Array>,
   pace: Pace,
-): Promise<Sheet[]> {
-  const parseXml: ParseXml = async (xml, state, onOpen, onClose, onText, onProgress) => {
+): ReturnType<typeof parseSpreadsheetContents> {
+  const size = [...members.values()].reduce((sum, { length }) => sum + length, 0);
+  let done = 0;
+  const parseXml: ParseXml = async (name, state, onOpen, onClose, onText, onProgress) => {
+    const xml = members.get(name) ?? new Uint8Array();
     const parser = parseXmlStream(state, onOpen, onClose, onText);
-    await eachSlice(xml, (share) => pace(share * PARSING_SHARE), parser.write);
+    const decoder = new TextDecoder();
+    for (let start = 0; start < xml.length; start += BYTES_AT_ONCE) {
+      const slice = xml.subarray(start, start + BYTES_AT_ONCE);
+      parser.write(decoder.decode(slice, { stream: true }));
+      await pace((done += slice.length) / size);
+    }
     parser.end();
     onProgress?.(true);
   };
+  // The library would decode each member in one go before it hands it over, so it gets the names.
+  const names = [...members.keys()].map((name) => [name, new TextEncoder().encode(name)] as const);
+  return parseSpreadsheetContents(undefined, inTurn(parseXml), Object.fromEntries(names));
+}
+
+export async function workbookSheets(
+  members: Map<string, Uint8Array>,
+  pace: Pace,
+): Promise<Sheet[]> {
   let parsed;
   try {
-    parsed = await parseSpreadsheetContents(undefined, inTurn(parseXml), members);
+    parsed = await parseWorkbook(members, stage(pace, 0, PARSING_SHARE));
   } catch {
     throw new Refusal('damaged');
   }
+  const converting = stage(pace, PARSING_SHARE, 1);
   const sheets: Sheet[] = [];
   for (const { sheet, data } of parsed) {
     const rows: Row[] = [];
-    const add = (values: unknown[], index: number): void => {
+    const own = stage(
+      converting,
+      sheets.length / parsed.length,
+      (sheets.length + 1) / parsed.length,
+    );
+    await eachPaced(data, own, (values, index) => {
       const cells = values.map(cellText);
       if (cells.some(Boolean)) rows.push({ line: index + 1, cells });
-    };
-    await eachPaced(data, pace, add, [PARSING_SHARE, 1]);
+    });
     sheets.push({ name: sheet, rows });
   }
   return sheets;
