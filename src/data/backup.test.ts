@@ -36,6 +36,16 @@ test('a restore into a clean install gives equal rows and identical files', asyn
   ).toEqual([expect.stringMatching(/^[\w-]{36}\.jpg$/), expect.stringMatching(/^[\w-]{36}\.pdf$/)]);
 });
 
+test('a backup of notes with invisible characters can be restored', async () => {
+  const Entry = ['a\uFEFFb', 'a\u2028\u001Fb', 'a\n\uFEFF[b]'].map((note) => anEntry({ note }));
+  const [old, clean] = [
+    await openTestStore({ Vehicle: [aVehicle()], Entry }),
+    await openTestStore(),
+  ];
+  await restore(clean, await backUp(old), 'replace');
+  expect((await contentsOf(clean)).Entry).toEqual(Entry);
+});
+
 test('a backup without files keeps the files that are here, and adds no row without one', async () => {
   const [old, clean] = [await openHousehold(), await openTestStore()];
   const before = await contentsOf(old);

@@ -1,4 +1,3 @@
-import { JSONParser, TokenType } from '@streamparser/json';
 import { toByteArray } from 'base64-js';
 import { eachPaced, pacer } from '@/domain/pacer';
 import {
@@ -8,6 +7,7 @@ import {
   RECORD_TABLES,
   type Snapshot,
 } from '@/domain/records';
+import { JsonValues } from './jsonValues';
 import { BACKUP_FORMAT, BACKUP_VERSION, Checksum, fromBackupRow } from './layout';
 import { BACKUP_LIMITS, BackupRefusal } from './refusal';
 import type * as Schemas from './schemas';
@@ -75,21 +75,10 @@ export async function readBackup(
   if (file.size > BACKUP_LIMITS.gigabytes * 1e9) throw new BackupRefusal('tooLarge');
   // Loaded only now, since zod is large.
   const collector = new Collector(await import('./schemas'));
-  const parser = new JSONParser({ paths: PATHS, keepStack: false });
-  let [depth, bytesSinceValue] = [0, 0];
-  parser.onToken = ({ token }) => {
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth++;
-    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth--;
-    if (depth > BACKUP_LIMITS.nesting) throw new BackupRefusal('tooDeep');
-  };
-  parser.onValue = ({ value, key, stack }) => {
-    bytesSinceValue = 0;
-    collector.take(String(stack.length > 1 ? stack.at(-1)?.key : key), value);
-  };
+  const parser = new JsonValues(PATHS, (place, value) => collector.take(place, value));
 
   for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
     const chunk = await file.read(offset, CHUNK_BYTES);
-    bytesSinceValue += chunk.length;
     try {
       parser.write(chunk);
     } catch (error) {
@@ -97,8 +86,6 @@ export async function readBackup(
       throw error instanceof BackupRefusal ? error : new BackupRefusal('damaged');
     }
     if (!collector.isOurs) break;
-    if (bytesSinceValue > BACKUP_LIMITS.valueMegabytes * 1e6)
-      throw new BackupRefusal('valueTooLarge');
     for (const { name, data } of collector.files.splice(0)) {
       await onFile?.(name, () => toByteArray(data) as Uint8Array<ArrayBuffer>);
     }
