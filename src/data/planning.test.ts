@@ -20,7 +20,12 @@ import { listReminders, reconcileReminders } from './reminders';
 
 /** In the tests' zone, Europe/Berlin. */
 const at = (wallClock: string) => new Date(wallClock).getTime();
-const carAt = (km: number) => ({ odometer: km * 1000, readAt: 0, metresPerDay: null });
+const carAt = (km: number) => ({
+  odometer: km * 1000,
+  readAt: 0,
+  metresPerDay: null,
+  replacements: [],
+});
 
 describe('repeating costs', () => {
   async function paying(cost: Partial<RecurringCost>, now: string, vehicle = aVehicle()) {
@@ -119,6 +124,21 @@ describe('reminders', () => {
     expect(
       dueOf(aReminder({ dueOdometerKm: 20e6, repeatKm: 5e6 }), carAt(26_000), 0),
     ).toMatchObject({ status: 'due', metresLeft: -6e6 });
+  });
+
+  test('a distance follows a replaced odometer, but only one replaced after it was set', () => {
+    const driving = drivingOf(
+      analyseLog(aVehicle(), [
+        anEntry({ day: '2026-01-01', km: 149_000 }),
+        anEntry({ day: '2026-02-01', km: 0, type: 'reading', replacedOdometerKm: 150e6 }),
+        anEntry({ day: '2026-03-01', km: 4000 }),
+      ]),
+    );
+    const due = (dueOdometerKm: number, setOn: string) =>
+      dueOf(aReminder({ dueOdometerKm, updatedAt: at(setOn) }), driving, at('2026-03-02'));
+    const expected = { metresLeft: 6e6, reminder: { dueOdometerKm: 10e6 } };
+    expect([due(160e6, '2026-01-15'), due(10e6, '2026-02-15')]).toMatchObject([expected, expected]);
+    expect(due(149.5e6, '2026-01-15').status).toBe('due');
   });
 
   test('the date is predicted from trusted readings, and the earlier of date and distance rings', () => {

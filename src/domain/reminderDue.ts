@@ -39,7 +39,17 @@ export function daysLater(instant: number, days: number): number {
   return instantOf(localTimeAt(instant) + days * DAY);
 }
 
-export function dueOf(reminder: Reminder, driving: Driving | null, now: number): Due {
+/** A reminder names a value of the odometer that was fitted when it was last saved. */
+function onTodaysOdometer(reminder: Reminder, { replacements }: Driving, now: number): Reminder {
+  const since = replacements.filter(({ at }) => at > reminder.updatedAt && at <= now);
+  if (since.length === 0 || reminder.dueOdometerKm === null || reminder.state === 'done')
+    return reminder;
+  const drop = since.reduce((sum, replacement) => sum + replacement.drop, 0);
+  return { ...reminder, dueOdometerKm: Math.max(0, reminder.dueOdometerKm - drop) };
+}
+
+export function dueOf(stored: Reminder, driving: Driving | null, now: number): Due {
+  const reminder = driving ? onTodaysOdometer(stored, driving, now) : stored;
   const { fireAt, dueOdometerKm, noticeDays, snoozedUntil } = reminder;
   const byDistance = driving !== null && dueOdometerKm !== null;
   const metresLeft = byDistance ? dueOdometerKm - driving.odometer : null;

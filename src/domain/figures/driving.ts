@@ -10,6 +10,8 @@ export interface Driving {
   readAt: number;
   /** Null until readings lie a week apart. */
   metresPerDay: number | null;
+  /** When an odometer was replaced, and how many metres less the new one showed. */
+  replacements: { at: number; drop: number }[];
 }
 
 const RECENT = 120 * DAY;
@@ -26,6 +28,12 @@ export function drivingOf({ log }: Analysis): Driving | null {
     odometer: last.entry.odometerKm ?? 0,
     readAt: last.entry.dateTime,
     metresPerDay: (elapsed >= SHORTEST && ((last.reading - from.reading) * DAY) / elapsed) || null,
+    replacements: log
+      .filter(({ entry }) => entry.replacedOdometerKm !== null)
+      .map(({ entry }) => ({
+        at: entry.dateTime,
+        drop: (entry.replacedOdometerKm ?? 0) - (entry.odometerKm ?? 0),
+      })),
   };
 }
 
