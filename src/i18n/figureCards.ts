@@ -60,9 +60,10 @@ export function figureCards(summary: Summary, vehicle: Vehicle, format: Format):
       ? summary.energies
       : [{ energy: vehicle.fuelType ?? 'electricity', consumption: null, estimate: null }];
   const isMixed = energies.length > 1;
+  const total = summary.isCostKnown ? summary.totalCost : null;
 
   return [
-    card('total', texts.totalCost, summary.totalCost, (cents) => format.money(cents), [
+    card('total', texts.totalCost, total, (cents) => format.money(cents), [
       terms.entries(summary.entries.length),
       withoutPrice,
     ]),

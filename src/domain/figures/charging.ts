@@ -13,8 +13,8 @@ export interface PowerSource {
   /** Null for charges that name no tariff. */
   kind: TariffKind | null;
   quantity: number;
-  /** Cents. */
-  cost: number;
+  /** Cents, of the charges that have a price. */
+  cost: number | null;
   averagePrice: number | null;
   /** Grams, of the charges that have a factor. */
   co2: number | null;
@@ -79,7 +79,7 @@ export function powerSources(
     return {
       kind,
       quantity: sum(own, 'quantity'),
-      cost: sum(own, 'cost'),
+      cost: own.some(({ cost }) => cost !== null) ? sum(own, 'cost') : null,
       averagePrice:
         priced.length > 0 ? paidPrice(sum(priced, 'quantity'), sum(priced, 'cost')) : null,
       co2: own.some(({ co2 }) => co2 !== null) ? sum(own, 'co2') : null,

@@ -1,7 +1,10 @@
 import { monthsIn, type Ownership } from './ownership';
 import { perKm, type Summary } from './summary';
 
-export type Comparable = Pick<Summary, 'totalCost' | 'distance' | 'costPerKm' | 'co2'> &
+export type Comparable = Pick<
+  Summary,
+  'totalCost' | 'isCostKnown' | 'distance' | 'costPerKm' | 'co2'
+> &
   Pick<Ownership, 'perMonth'>;
 
 export function householdOf(cars: readonly (Comparable & Ownership)[]): Comparable {
@@ -16,11 +19,12 @@ export function householdOf(cars: readonly (Comparable & Ownership)[]): Comparab
   };
   return {
     totalCost,
+    isCostKnown: totalCost !== 0 || cars.every((car) => car.isCostKnown),
     distance,
-    // A vehicle without a distance would otherwise add its costs to the others' kilometres.
+    // A vehicle that lacks either would add its costs to the others' kilometres, or the reverse.
     costPerKm: perKm(
-      sumOf((car) => car.distance && car.totalCost),
-      distance,
+      sumOf((car) => (car.costPerKm === null ? 0 : car.totalCost)),
+      sumOf((car) => (car.costPerKm === null ? 0 : car.distance)),
     ),
     perMonth: totalCost / monthsIn(together),
     co2: cars.some(({ co2 }) => co2 !== null) ? sumOf((car) => car.co2) : null,

@@ -5,6 +5,7 @@ import type { Entry } from '../entry';
 import { ALL_TIME } from '../time';
 import { analyseLog } from './analysis';
 import { batteryFigures, powerSources } from './charging';
+import { householdOf } from './household';
 import { ownershipOf } from './ownership';
 import { aYearEarlier, rangeOf } from './range';
 import { spendingBy } from './spending';
@@ -152,4 +153,16 @@ test('a solar share counts as solar, with loss and range from the percentages', 
     { kind: 'public', quantity: 20_000, cost: 1200, averagePrice: 6000, co2: null },
   ]);
   expect(batteryFigures(analysis, ALL_TIME)).toEqual({ loss: expect.closeTo(0.1), range: 400_000 });
+});
+
+test('a log without prices has no cost per km, and does not thin out the household’s', () => {
+  const [unpriced, free, paid] = [null, 0, 5000].map((totalCost) => {
+    const entries = fills('1000 30; 2000 30').map((entry) => ({ ...entry, totalCost }));
+    const analysis = analyseLog(aVehicle(), entries);
+    const summary = summarise(analysis, NO_FACTORS);
+    return { ...summary, ...ownershipOf(analysis, summary, ALL_TIME, 0) };
+  });
+  expect(unpriced).toMatchObject({ isCostKnown: false, costPerKm: null, distance: 1e6 });
+  expect(free).toMatchObject({ isCostKnown: true, costPerKm: 0 });
+  expect(householdOf([unpriced!, paid!])).toMatchObject({ costPerKm: 0.1, distance: 2e6 });
 });

@@ -16,8 +16,8 @@ export interface EnergySummary {
   estimate: Estimate | null;
   /** What the closed spans cost per km, in whole currency units. */
   costPerKm: number | null;
-  /** Cents. */
-  cost: number;
+  /** Cents. Null if no fill has a price. */
+  cost: number | null;
   quantity: number;
   co2: number;
 }
@@ -26,6 +26,8 @@ export interface Summary {
   entries: Placed[];
   /** Cents. */
   totalCost: number;
+  /** False if prices are missing and no entry has one. The total of zero then says nothing. */
+  isCostKnown: boolean;
   unpriced: Placed[];
   /** The readings that the distance lies between. */
   ends: [Trusted, Trusted] | null;
@@ -53,6 +55,8 @@ export function quantityOf(part: readonly Placed[]): number {
   return part.reduce((sum, { entry }) => sum + (entry.quantity ?? 0), 0);
 }
 
+const hasPrice = ({ entry }: Placed): boolean => entry.totalCost !== null;
+
 export function summarise(
   analysis: Analysis,
   factors: EmissionFactors,
@@ -65,6 +69,8 @@ export function summarise(
     first && last && last.reading > first.reading ? [first, last] : null;
   const distance = ends && ends[1].reading - ends[0].reading;
   const totalCost = costOf(entries);
+  const unpriced = entries.filter((placed) => !hasPrice(placed) && placed.entry.type !== 'reading');
+  const isCostKnown = unpriced.length === 0 || entries.some(hasPrice);
   const between = ends
     ? costOf(
         entries.slice(
@@ -96,7 +102,7 @@ export function summarise(
       consumption,
       estimate: consumption ? null : estimateOf(analysis, part, range),
       costPerKm: perKm(sum('cost'), sum('distance')),
-      cost: costOf(fills),
+      cost: fills.length === 0 || fills.some(hasPrice) ? costOf(fills) : null,
       quantity: quantityOf(fills),
       co2,
     };
@@ -105,10 +111,11 @@ export function summarise(
   return {
     entries,
     totalCost,
-    unpriced: entries.filter(({ entry }) => entry.totalCost === null && entry.type !== 'reading'),
+    isCostKnown,
+    unpriced,
     ends,
     distance,
-    costPerKm: perKm(totalCost, distance),
+    costPerKm: isCostKnown ? perKm(totalCost, distance) : null,
     costPerKmBetweenReadings:
       Math.abs(totalCost - between) > Math.abs(between) / 10 ? perKm(between, distance) : null,
     energies,

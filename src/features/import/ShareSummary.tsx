@@ -40,7 +40,7 @@ export function ShareSummary(props: {
           <ListRow
             title={terms.entries(entries.length)}
             detail={`${format.date(first.localTime)} – ${format.date(last.localTime)}`}
-            value={format.money(summary.totalCost)}
+            value={summary.isCostKnown ? format.money(summary.totalCost) : '–'}
           />
         )}
         {summary.distance !== null && (

@@ -63,13 +63,13 @@ function Comparison({
   const or = (value: number | null, show: (value: number) => string): string =>
     value === null ? '–' : show(value);
   const lines: [string, (one: Comparable) => string][] = [
-    [texts.totalCost, (one) => format.money(one.totalCost)],
+    [texts.totalCost, (one) => (one.isCostKnown ? format.money(one.totalCost) : '–')],
     [texts.distance, (one) => or(one.distance, (metres) => format.distance(metres))],
     [
       texts.costPer(format.distanceSymbol()),
       (one) => or(one.costPerKm, (cost) => format.costPerDistance(cost)),
     ],
-    [texts.perMonth, (one) => format.money(one.perMonth)],
+    [texts.perMonth, (one) => (one.isCostKnown ? format.money(one.perMonth) : '–')],
     ['CO₂', (one) => or(one.co2, (grams) => format.co2(grams))],
   ];
   const consumptions = cars.map(({ energies }) =>

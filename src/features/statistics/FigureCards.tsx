@@ -86,7 +86,9 @@ export function FigureCards(props: Figures & ChosenRange & { compares: boolean }
               )}
               <Text variant="caption" color="muted">
                 {[
-                  ...(card.name === 'total' ? [texts.aMonth(format.wholeMoney(perMonth))] : []),
+                  ...(card.name === 'total' && summary.isCostKnown
+                    ? [texts.aMonth(format.wholeMoney(perMonth))]
+                    : []),
                   ...card.details,
                 ].join('\n')}
               </Text>

@@ -47,14 +47,14 @@ function Power({ analysis, factors, format, range }: Figures & ChosenRange): Rea
   // Closed spans where there are any, since they leave out the opening fill.
   const shares = energies.map(({ energy, cost, costPerKm }) => ({
     energy,
-    cents: Math.round((costPerKm ?? perKm(cost, distance) ?? 0) * hundred * SCALE.money),
+    cents: Math.round((costPerKm ?? perKm(cost ?? 0, distance) ?? 0) * hundred * SCALE.money),
   }));
   const sum = shares.reduce((all, { cents }) => all + cents, 0);
   const allPower = sources.reduce((all, { quantity }) => all + quantity, 0);
 
   return (
     <>
-      {shares.length > 1 && sum > 0 && (
+      {shares.length > 1 && sum > 0 && energies.every(({ cost }) => cost !== null) && (
         <Section title={texts.shares(`100 ${format.distanceSymbol()}`)} note={texts.sharesHint}>
           <Group>
             {shares.map(({ energy, cents }) => (
@@ -84,7 +84,7 @@ function Power({ analysis, factors, format, range }: Figures & ChosenRange): Rea
               ]
                 .filter(Boolean)
                 .join(' · ')}
-              value={format.money(cost)}
+              value={cost === null ? '–' : format.money(cost)}
             />
           ))}
         </Group>
