@@ -41,3 +41,20 @@ test('readings that restart are one finding, which records the replacement', asy
   await app.press('Back');
   await expect(app.text('worth a look')).toBeHidden();
 });
+
+test('a double tap answers one finding, though the next moves under the finger', async ({
+  app,
+  page,
+}) => {
+  const Entry = fills('10000 35 F; 10500 35 F; 11000 35 F; 11500 58 P; 12000 59 P', { cost: 63 });
+  await app.open({ Vehicle: [aVehicle({ tankL: 45_000 })], Entry });
+  await app.press('2 entries are worth a look');
+  const buttons = page.getByRole('button', { name: 'This is right' });
+  await buttons.first().click();
+  await expect(buttons).toHaveCount(1);
+  await buttons.hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await app.press('Undo');
+  await expect(buttons).toHaveCount(2);
+});

@@ -50,3 +50,16 @@ export function databaseOf(page: Page): Db {
       ),
   });
 }
+
+/** Keeps the app's next commit waiting, as a long write does, until the result is called. */
+export async function holdCommit(page: Page): Promise<() => Promise<void>> {
+  await page.evaluate(() => {
+    const { worker } = (self as any).sqliteWorker;
+    const released = new Promise((resolve) => ((self as any).releaseCommit = resolve));
+    worker.postMessage = async (message: any) => {
+      if (message.payload?.sql === 'commit') await released;
+      Worker.prototype.postMessage.call(worker, message);
+    };
+  });
+  return () => page.evaluate(() => (self as any).releaseCommit());
+}

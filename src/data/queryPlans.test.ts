@@ -7,7 +7,7 @@ import { readLastRates, readNeighbours, readReceipts, saveEntry } from './entrie
 import { readAnalysis } from './log';
 import type { Store } from './store';
 import { unpricedChargeIds } from './tariffs';
-import { PAGE_SIZE, readTimelinePage, readUsedTypes, type TimelineFilter } from './timeline';
+import { pageSizeAt, readTimelinePage, readUsedTypes, type TimelineFilter } from './timeline';
 
 // Three at a time, so that equal times lie on the edges of pages.
 const Entry = Array.from({ length: 9000 }, (_, index) =>
@@ -47,7 +47,7 @@ test.each<[string, () => Promise<unknown>]>([
   expect(seen.plans).toContainEqual(expect.stringMatching(/USING (COVERING )?INDEX/));
   const isWhole = (step: string) => /^SCAN (Entry|Receipt)(?!.*EntryAbroad)/.test(step);
   expect(seen.plans.filter(isWhole)).toEqual([]);
-  expect(seen.rows).toBeLessThan(2 * PAGE_SIZE);
+  expect(seen.rows).toBeLessThan(2 * pageSizeAt(0));
 });
 
 test('the Timeline comes in the order of its index', async () => {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { PDF } from '@/domain/attachment';
 import { changesBetween, type TableChanges } from '@/domain/merge/changes';
 import { type MergeChoices, mergeSnapshots } from '@/domain/merge/merge';
+import { type Pace, pacer, stage } from '@/domain/pacer';
 import type { Snapshot } from '@/domain/records';
 import { type Backup, type BackupFile, readBackup } from '@/formats/backup/readBackup';
 import type { Db } from './database';
@@ -14,6 +15,8 @@ import type { Store } from './store';
 import { removeUnusedFiles, storeFile } from './storedFiles';
 
 export type RestoreMode = 'replace' | MergeChoices;
+
+const FILES_SHARE = 0.8;
 
 type WithFile = { id: string; filePath: string };
 const withFiles = (rows: Snapshot): (WithFile & { mime?: string })[] => [
@@ -72,12 +75,15 @@ export async function restoreBackup(
         paths.set(id, path);
       }
     };
-    if (wanted.length > 0) await readBackup(file, { onFile, onProgress });
+    const filesShare = wanted.length > 0 ? FILES_SHARE : 0;
+    if (wanted.length > 0)
+      await readBackup(file, { onFile, onProgress: (share) => onProgress?.(share * filesShare) });
 
+    const storing = stage(pacer(onProgress), filesShare, 1);
     await withSafetyCopy(store, mode === 'replace' ? mode : 'merge', async (trx) => {
       const before = await readSnapshot(trx);
       const after = await restoredRows(before, backup, mode);
-      await applyChanges(trx, await changesBetween(before, after), paths);
+      await applyChanges(trx, await changesBetween(before, after), paths, storing);
       // A file that had gone missing here is mended from the backup.
       for (const { id } of wanted) {
         const filePath = paths.get(id);
@@ -112,6 +118,7 @@ async function applyChanges(
   trx: Db,
   changes: TableChanges[],
   paths: Map<string, string>,
+  pace: Pace,
 ): Promise<void> {
   for (const { table, added, changed, restamped } of changes) {
     const rows = [...added, ...changed, ...restamped].map((row) => {
@@ -120,7 +127,7 @@ async function applyChanges(
       if (!filePath) throw new Error('The backup changed while it was being read.');
       return { ...row, filePath };
     });
-    await upsertRows(trx, table, rows);
+    await upsertRows(trx, table, rows, (left) => pace(1 - left / rows.length));
   }
   // Last, so that rows which moved to another parent are not deleted with the old one.
   for (const { table, deleted } of changes) {

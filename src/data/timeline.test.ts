@@ -11,6 +11,8 @@ test.each([
   ['_', ['a_b']],
   ['ße 🚗 sÜ', ['Straße 🚗 Süd']],
   ['? *', ['why? *']],
+  ['STRASSE', ['Straße 🚗 Süd']],
+  ['ßü', []],
   ['zebra', []],
 ])('a search for "%s" ignores case and takes each sign as written', async (search, found) => {
   const Entry = NOTES.map((note) => anEntry({ note }));

@@ -27,23 +27,30 @@ export interface TimelinePage {
   monthTotals: Record<number, number>;
 }
 
-export const PAGE_SIZE = 50;
+/** The first page is short, to show soon. Later ones are longer, since a write rereads them all. */
+export function pageSizeAt(offset: number): number {
+  return offset === 0 ? 50 : 200;
+}
+
+function holds(column: 'note' | 'place', text: string): RawBuilder<boolean> {
+  // GLOB with a class per letter, since LIKE ignores case only in ASCII.
+  const letters = [...text].map((letter) => {
+    const cases = new Set([letter, letter.toLowerCase(), letter.toUpperCase()]);
+    return letter === '^'
+      ? letter
+      : `[${[...cases].filter((one) => one.length === letter.length).join('')}]`;
+  });
+  // LIKE is about twice as quick, so it sifts first.
+  const roughly = `%${text.replace(/[^a-zA-Z0-9]/gu, '_')}%`;
+  return sql`(${sql.id(column)} like ${roughly} and ${sql.id(column)} glob ${`*${letters.join('')}*`})`;
+}
 
 function matches({ vehicleId, types, search, namedTypes }: TimelineFilter): RawBuilder<boolean> {
-  // GLOB with a class per letter, since LIKE ignores case only in ASCII.
-  const letters = [...search].map((letter) =>
-    letter === '^'
-      ? letter
-      : `[${letter.toLowerCase()}${letter === ']' ? '' : letter.toUpperCase()}]`,
-  );
-  const pattern = `*${letters.join('')}*`;
-  // LIKE is about twice as quick, so it sifts first.
-  const roughly = `%${search.replace(/[^a-zA-Z0-9]/gu, '_')}%`;
-  const holds = (column: 'note' | 'place'): RawBuilder<boolean> =>
-    sql`(${sql.id(column)} like ${roughly} and ${sql.id(column)} glob ${pattern})`;
+  const spellings = new Set([search, search.replace(/ss/gi, 'ß'), search.replace(/ß/g, 'ss')]);
+  const hits = [...spellings].flatMap((text) => [holds('note', text), holds('place', text)]);
   const ofType = types.length > 0 ? sql`and type in (${sql.join(types)})` : sql``;
   const withText = search
-    ? sql`and (${holds('note')} or ${holds('place')} or type in (${sql.join(namedTypes)}))`
+    ? sql`and (${sql.join(hits, sql` or `)} or type in (${sql.join(namedTypes)}))`
     : sql``;
   return sql`vehicleId = ${vehicleId} ${ofType} ${withText}`;
 }
@@ -51,15 +58,15 @@ function matches({ vehicleId, types, search, namedTypes }: TimelineFilter): RawB
 export async function readTimelinePage(
   db: Db,
   filter: TimelineFilter,
-  page: number,
+  offset: number,
 ): Promise<TimelinePage> {
   const matching = db.selectFrom('Entry').where(matches(filter));
   const entries = await matching
     .select(SHOWN)
     .orderBy('dateTime', 'desc')
     .orderBy('odometerKm', 'desc')
-    .limit(PAGE_SIZE)
-    .offset(page * PAGE_SIZE)
+    .limit(pageSizeAt(offset))
+    .offset(offset)
     .execute();
   const months = entries.map((entry) => monthOf(localTimeOf(entry)));
   if (months.length === 0) return { entries, monthTotals: {} };

@@ -15,6 +15,7 @@ import { Covered, presentation } from './Covered';
 import { CrashGuard } from './CrashGuard';
 import { AfterStart, BackgroundJobs, laterScreen } from './later';
 import { Notices } from './Notices';
+import { SavingSign } from './SavingSign';
 import { Failure } from './StartScreens';
 import { Tabs } from './Tabs';
 
@@ -97,6 +98,7 @@ export const Navigator = memo(function Navigator({
         {screens}
         {hasVehicle && vehicleScreens}
       </Stack.Navigator>
+      <SavingSign />
       <AfterStart>
         <BackgroundJobs />
       </AfterStart>

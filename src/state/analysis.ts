@@ -5,6 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import { readAnalysis } from '@/data/log';
 import type { Store } from '@/data/store';
 import { readFactors } from '@/data/tariffs';
@@ -34,6 +35,16 @@ export function analysisQuery({ db }: Store, vehicle: Vehicle): LogQuery<Analysi
 /** Reads the whole log. Keep it disabled until what the owner waits for is on screen. */
 export function useAnalysis(vehicle: Vehicle, enabled = true): UseQueryResult<Analysis> {
   return useQuery({ ...analysisQuery(useStore(), vehicle), enabled, subscribed: enabled });
+}
+
+/** For a document: it has no data until the last write before its screen opened is in. */
+export function useFreshAnalysis(
+  vehicle: Vehicle,
+): Pick<UseQueryResult<Analysis>, 'data' | 'error' | 'refetch'> {
+  const { data, error, refetch, isStale } = useAnalysis(vehicle);
+  const [hasCaughtUp, setCaughtUp] = useState(!isStale);
+  if (!isStale && !hasCaughtUp) setCaughtUp(true);
+  return { data: hasCaughtUp ? data : undefined, error, refetch };
 }
 
 /** Lends the current analysis to `work`. */

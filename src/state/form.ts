@@ -21,6 +21,7 @@ export interface Form<Values> {
   errorOf: (name: string) => string | undefined;
   isChanged: boolean;
   isFinished: boolean;
+  isSaving: () => boolean;
   failure: string | null;
   submit: () => Promise<void>;
   /** Ends the form without saving, as after deleting what it edits. */
@@ -88,6 +89,7 @@ export function useTextForm<Values extends object, Result>(
     errorOf,
     isChanged: JSON.stringify(values) !== JSON.stringify(initial),
     isFinished,
+    isSaving: () => form.state.isSubmitting,
     failure: problems ? texts.checkFields : saveFailure,
     submit: () => form.handleSubmit(),
     finish: () => setFinished(true),

@@ -1,12 +1,14 @@
 import {
   keepPreviousData,
   type Query,
+  type QueryClient,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createContext, use, useCallback } from 'react';
 import type { Store } from '@/data/store';
+import { watchWrite } from './longWrites';
 
 export const StoreContext = createContext<Store | null>(null);
 
@@ -50,6 +52,22 @@ export type Write = <Result>(
   options?: { leavesLog: true },
 ) => Promise<Result>;
 
+async function readAgain(client: QueryClient, leavesLog = false): Promise<void> {
+  const wholeLogs = { queryKey: [WHOLE_LOG] };
+  if (!leavesLog) {
+    await client.cancelQueries(wholeLogs);
+    await client.invalidateQueries({ ...wholeLogs, refetchType: 'none' });
+  }
+  const isQuick = (query: Query): boolean => query.queryKey[0] !== WHOLE_LOG && !isReadOnce(query);
+  // A first read that began before the write would otherwise be taken for fresh.
+  await client.cancelQueries({ predicate: isQuick });
+  // What no screen shows would come back for a moment as it was, deleted rows included.
+  client.removeQueries({ predicate: (query) => isQuick(query) && query.getObserversCount() === 0 });
+  await client.invalidateQueries({ predicate: isQuick });
+  const stale = { ...wholeLogs, type: 'active', stale: true } as const;
+  setTimeout(() => void client.refetchQueries(stale, { cancelRefetch: false }), PAINT_MS);
+}
+
 /**
  * Runs an operation, and resolves once the screens have reread. With `leavesLog`, which promises
  * that no entry or vehicle changed, whole logs are not read again.
@@ -58,22 +76,12 @@ export function useWrite(): Write {
   const store = useStore();
   const client = useQueryClient();
   return useCallback(
-    async (operation, options) => {
-      const result = await operation(store);
-      const wholeLogs = { queryKey: [WHOLE_LOG] };
-      if (!options?.leavesLog) {
-        await client.cancelQueries(wholeLogs);
-        await client.invalidateQueries({ ...wholeLogs, refetchType: 'none' });
-      }
-      const quickReads = {
-        predicate: (query: Query) => query.queryKey[0] !== WHOLE_LOG && !isReadOnce(query),
-      };
-      // A first read that began before the write would otherwise be taken for fresh.
-      await client.cancelQueries(quickReads);
-      await client.invalidateQueries(quickReads);
-      const stale = { ...wholeLogs, type: 'active', stale: true } as const;
-      setTimeout(() => void client.refetchQueries(stale, { cancelRefetch: false }), PAINT_MS);
-      return result;
+    (operation, options) => {
+      const write = operation(store).then(async (result) => {
+        await readAgain(client, options?.leavesLog);
+        return result;
+      });
+      return options?.leavesLog ? write : watchWrite(write);
     },
     [store, client],
   );

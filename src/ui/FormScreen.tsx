@@ -10,6 +10,7 @@ import { Screen, type ScreenProps } from './Screen';
 export interface FormStatus {
   isChanged: boolean;
   isFinished: boolean;
+  isSaving: () => boolean;
   /** Why the last try to save did not work. */
   failure: string | null;
   submit: () => Promise<void>;
@@ -37,6 +38,8 @@ export function FormScreen({ form, onFinished, onDiscard, children, ...screen }:
   const { confirm, showFailure } = useDialogs();
 
   usePreventRemove(form.isChanged && !form.isFinished, ({ data }) => {
+    // It is too late to discard, and the form leaves by itself once it is saved.
+    if (form.isSaving()) return;
     const { discardTitle: title, discard: action, keepEditing: dismiss } = texts;
     void confirm({ title, action, dismiss, danger: true }).then(async (discards) => {
       if (!discards) return;

@@ -38,9 +38,15 @@ export function useProgress(): [bar: ReactNode, track: Track] {
   const show = useRef<(shown: Shown) => void>(null);
   const track: Track = (label, work) => {
     const showsFrom = Date.now() + BRIEF_MS;
+    let latest = 0;
+    const timer = setTimeout(() => show.current?.({ label, share: latest }), BRIEF_MS);
     return work((share) => {
+      latest = share;
       if (Date.now() >= showsFrom) show.current?.({ label, share });
-    }).finally(() => show.current?.(null));
+    }).finally(() => {
+      clearTimeout(timer);
+      show.current?.(null);
+    });
   };
   return [<RunningBar ref={show} />, track];
 }

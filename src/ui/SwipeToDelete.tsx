@@ -16,6 +16,8 @@ export function SwipeToDelete(props: {
 }): ReactNode {
   const colors = useColors();
   const { showFailure } = useDialogs();
+  // A browser would take the release of the mouse over the card for a click on it.
+  const [isSwiping, setSwiping] = useState(false);
   const remove = useRef<() => unknown>(null);
   useEffect(() => {
     remove.current = () => props.onDelete().catch(showFailure);
@@ -23,13 +25,16 @@ export function SwipeToDelete(props: {
 
   const [{ shift, responder }] = useState(() => {
     const value = new Animated.Value(0);
-    const settle = (): void =>
+    const settle = (): void => {
+      setSwiping(false);
       Animated.spring(value, { toValue: 0, useNativeDriver: false }).start();
+    };
     return {
       shift: value,
       responder: PanResponder.create({
         onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
           dx < -STARTS_AT && -dx > 2 * Math.abs(dy),
+        onPanResponderGrant: () => setSwiping(true),
         onPanResponderTerminationRequest: () => false,
         onPanResponderMove: (_, { dx }) => value.setValue(Math.min(0, dx)),
         onPanResponderRelease(_, { dx }) {
@@ -47,13 +52,14 @@ export function SwipeToDelete(props: {
         <Icon glyph={Trash} color="danger" />
       </View>
       <Animated.View {...responder.panHandlers} style={{ transform: [{ translateX: shift }] }}>
-        {props.children}
+        <View style={isSwiping && styles.untouchable}>{props.children}</View>
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   behind: {
     position: 'absolute',
     inset: 1,

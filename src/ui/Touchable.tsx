@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -8,6 +9,7 @@ import {
 } from 'react-native';
 import { size } from '@/theme/metrics';
 import { useDialogs } from './dialogs';
+import { isSecondTap, type Tap } from './doubleTap';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** While a returned promise is pending, further presses are ignored. If it fails, that is shown. */
@@ -22,16 +24,23 @@ const styles = StyleSheet.create({
 });
 const TOGGLE_ROLES: unknown[] = ['checkbox', 'radio', 'switch', 'tab'];
 
+/** The last press, if it began some work. That may move another control under the finger. */
+let lastStart: { control: object; tap: Tap } | undefined;
+
 export function Touchable({ onPress, style, children, ...rest }: TouchableProps): ReactNode {
   const { showFailure } = useDialogs();
   // The ref stops a second tap that arrives before the next render.
   const running = useRef(false);
   const [isBusy, setBusy] = useState(false);
 
-  const press = (): void => {
+  const press = (event?: GestureResponderEvent): void => {
     if (running.current) return;
+    const [tap, before] = [event?.nativeEvent, lastStart];
+    lastStart = undefined;
+    if (tap && before && before.control !== running && isSecondTap(before.tap, tap)) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
+    lastStart = tap && { control: running, tap };
     running.current = true;
     setBusy(true);
     void result.catch(showFailure).finally(() => {

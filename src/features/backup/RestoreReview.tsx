@@ -70,12 +70,11 @@ export function RestoreReview({ file, backup, mine }: Picked): ReactNode {
       danger: true,
     };
     if (way === 'replace' && !isEmpty && !(await confirm(question))) return;
-    await track(texts.restoring, (report) => {
-      report(0);
-      return write((store) => restoreBackup(store, { file, backup }, mode, report));
-    });
+    await track(texts.restoring, (report) =>
+      write((store) => restoreBackup(store, { file, backup }, mode, report)),
+    );
     notify({ message: way === 'merge' ? texts.merged : texts.restored });
-    navigation.popTo('Home', { screen: 'Timeline' });
+    if (navigation.isFocused()) navigation.popTo('Home', { screen: 'Timeline' });
   };
 
   const footer = (

@@ -10,7 +10,7 @@ import { useFormat, useTexts } from '@/i18n/context';
 import { reportTexts } from '@/i18n/texts/report';
 import { statementTexts } from '@/i18n/texts/statement';
 import { termTexts } from '@/i18n/texts/terms';
-import { useAnalysis, useFactors } from '@/state/analysis';
+import { useFactors, useFreshAnalysis } from '@/state/analysis';
 import { type RouteProps, type Routes, useNavigate } from '@/state/routes';
 import { useActiveVehicle } from '@/state/session';
 import { useStore } from '@/state/store';
@@ -28,7 +28,7 @@ import { type ReportChoices, useReport } from './useReport';
 
 export function ReportScreen({ route }: RouteProps<'Report'>): ReactNode {
   const texts = useTexts(reportTexts);
-  const analysis = useAnalysis(useActiveVehicle());
+  const analysis = useFreshAnalysis(useActiveVehicle());
   const factors = useFactors();
   if (analysis.data && factors.data) {
     return <ReportForm analysis={analysis.data} factors={factors.data} period={route.params} />;

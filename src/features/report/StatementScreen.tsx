@@ -14,7 +14,7 @@ import { reportTexts } from '@/i18n/texts/report';
 import { statementTexts } from '@/i18n/texts/statement';
 import { shareDocument } from '@/platform/documents';
 import { printPdf } from '@/platform/print';
-import { useAnalysis } from '@/state/analysis';
+import { useFreshAnalysis } from '@/state/analysis';
 import { useActiveVehicle, useVehicleFormat } from '@/state/session';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -32,7 +32,7 @@ export function StatementScreen(): ReactNode {
   const report = useTexts(reportTexts);
   const vehicle = useActiveVehicle();
   const format = useVehicleFormat(vehicle);
-  const read = useAnalysis(vehicle);
+  const read = useFreshAnalysis(vehicle);
   const log = read.data?.log;
   const [months, setMonths] = useState<Statement['months']>(1);
   const [withSolar, setWithSolar] = useState(true);

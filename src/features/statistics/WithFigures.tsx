@@ -46,6 +46,7 @@ export function WithFigures({
   if (isFocused && isBehind) setShown(current);
   // Drawn in the background, so that input gets through between the sums of a long log.
   const drawn = useDeferredValue(shown);
-  if (!shown || !drawn) return <Pending read={analysis.data ? factors : analysis} />;
+  if (!drawn || drawn.analysis.vehicle.id !== shown?.analysis.vehicle.id)
+    return <Pending read={analysis.data ? factors : analysis} />;
   return <Content figures={drawn} draw={children} isHidden={!isFocused} />;
 }

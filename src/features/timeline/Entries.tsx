@@ -35,6 +35,8 @@ export function Entries({ vehicle, filter, ...list }: Props): ReactNode {
       remarks={remarks}
       format={format}
       isSearch={items.length === 0 && filter.search !== ''}
+      filterKey={JSON.stringify(filter)}
+      onStartReached={timeline.forgetOlder}
       onEndReached={timeline.readMore}
     />
   );

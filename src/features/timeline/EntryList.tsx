@@ -5,6 +5,7 @@ import type { Format } from '@/i18n/format';
 import { space } from '@/theme/metrics';
 import { Row, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useIsWide } from '@/ui/theme';
 import { EntryRow } from './EntryRow';
 import { NoEntries } from './NoEntries';
 import type { Remark } from './remarks';
@@ -20,6 +21,9 @@ interface Props {
   /** Null while nothing is being selected. */
   selected: ReadonlySet<string> | null;
   onToggle: (id: string) => void;
+  /** Another filter's rows start at their top. */
+  filterKey: string;
+  onStartReached: () => void;
   onEndReached: () => void;
   /** They scroll away with the list. */
   notices: ReactNode;
@@ -31,7 +35,11 @@ export const EntryList = memo(function EntryList(props: Props): ReactNode {
   const { items, remarks, format, selected, onToggle, onEndReached } = props;
   const list = useRef<FlashListRef<TimelineItem>>(null);
   const newest = items[0]?.key;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [newest]);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [newest, props.filterKey],
+  );
+  const isWide = useIsWide();
   const renderItem = useCallback(
     ({ item }: { item: TimelineItem }) =>
       item.kind === 'entry' ? (
@@ -56,6 +64,8 @@ export const EntryList = memo(function EntryList(props: Props): ReactNode {
   );
   return (
     <FlashList
+      // Moving the tab bar to the side resets a browser's scroll position, and tells no list.
+      key={String(isWide)}
       ref={list}
       ListHeaderComponent={
         selected ? null : (
@@ -70,6 +80,7 @@ export const EntryList = memo(function EntryList(props: Props): ReactNode {
       getItemType={({ kind }) => kind}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onStartReached={props.onStartReached}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       // The first screenful in one pass, and not two rows at a time.

@@ -32,10 +32,16 @@ export function SelectionActions({
   const { confirm, confirmDelete, notify } = useDialogs();
   const others = useSession().vehicles.filter(({ id }) => id !== vehicle.id);
   const [sheet, setSheet] = useState<'move' | 'type' | null>(null);
-  const disabled = ids.length === 0;
+  const [isWriting, setWriting] = useState(false);
+  const disabled = ids.length === 0 || isWriting;
+  // A second change would take the first one's result for the state to undo to.
+  const alone = <Result,>(work: Promise<Result>): Promise<Result> => {
+    setWriting(true);
+    return work.finally(() => setWriting(false));
+  };
 
   const change = async (message: string, changed: (entry: Entry) => Entry): Promise<void> => {
-    const former = await write((store) => changeEntries(store, ids, changed));
+    const former = await alone(write((store) => changeEntries(store, ids, changed)));
     notify({
       message,
       action: {
@@ -69,7 +75,7 @@ export function SelectionActions({
   };
   const remove = async (): Promise<void> => {
     if (!(await confirmDelete(texts.deleteSeveral(terms.entries(ids.length))))) return;
-    notify(await deleteEntries(ids));
+    notify(await alone(deleteEntries(ids)));
     onDone();
   };
 

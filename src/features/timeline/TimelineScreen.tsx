@@ -7,7 +7,7 @@ import {
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import type { Db } from '@/data/database';
 import { readMatchingIds, readUsedTypes } from '@/data/timeline';
 import { ENTRY_TYPES, type EntryType } from '@/domain/entry';
@@ -45,7 +45,15 @@ export function TimelineScreen({ notices }: SlotProps): ReactNode {
   const switcher = useVehicleSwitcher();
   const [chosen, setChosen] = useState<EntryType[]>([]);
   const [typed, setTyped] = useState<string | null>(null);
-  const { selected, select, toggle } = useSelection(vehicle);
+  const { selected, select, toggle, untickAll } = useSelection(vehicle);
+  const choose = useCallback<typeof setChosen>(
+    (change) => {
+      setChosen(change);
+      // Entries that the chips hide must not be moved or deleted unseen.
+      untickAll();
+    },
+    [untickAll],
+  );
 
   const used =
     useQuery({ ...usedTypesQuery(db, vehicle.id), placeholderData: keepPreviousData }).data ?? [];
@@ -108,7 +116,7 @@ export function TimelineScreen({ notices }: SlotProps): ReactNode {
         )
       }
     >
-      <TypeChips used={used} chosen={chosen} onChoose={setChosen} />
+      <TypeChips used={used} chosen={chosen} onChoose={choose} />
       <Entries
         vehicle={vehicle}
         filter={filter}

@@ -6,6 +6,7 @@ export function useSelection({ id: vehicleId }: Vehicle): {
   selected: Set<string> | null;
   select: (ids: string[] | null) => void;
   toggle: (id: string) => void;
+  untickAll: () => void;
 } {
   const [selection, setSelection] = useState<{ vehicleId: string; ids: Set<string> } | null>(null);
   const toggle = useCallback(
@@ -17,9 +18,14 @@ export function useSelection({ id: vehicleId }: Vehicle): {
       }),
     [vehicleId],
   );
+  const untickAll = useCallback(
+    () => setSelection((before) => before && { ...before, ids: new Set() }),
+    [],
+  );
   return {
     selected: selection?.vehicleId === vehicleId ? selection.ids : null,
     select: (ids) => setSelection(ids && { vehicleId, ids: new Set(ids) }),
     toggle,
+    untickAll,
   };
 }

@@ -3,11 +3,12 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryOptions,
+  useQueryClient,
 } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import type { Db } from '@/data/database';
 import {
-  PAGE_SIZE,
+  pageSizeAt,
   readTimelinePage,
   type TimelineEntry,
   type TimelineFilter,
@@ -19,6 +20,9 @@ import { useStore } from '@/state/store';
 export type TimelineItem =
   | { key: string; kind: 'month'; month: number; total: number }
   | { key: string; kind: 'entry'; entry: TimelineEntry };
+
+const TIMELINE = 'timeline';
+const PAGES_NEAR_TOP = 2;
 
 function withMonthHeaders(pages: TimelinePage[]): TimelineItem[] {
   const items: TimelineItem[] = [];
@@ -45,6 +49,8 @@ interface Timeline {
   error: unknown;
   refetch: () => unknown;
   readMore: () => void;
+  /** Drops the pages far below the top, which each write would otherwise read again. */
+  forgetOlder: () => void;
 }
 
 type TimelineQuery = UseInfiniteQueryOptions<
@@ -57,10 +63,11 @@ type TimelineQuery = UseInfiniteQueryOptions<
 
 export function timelineQuery(db: Db, filter: TimelineFilter): TimelineQuery {
   return {
-    queryKey: ['timeline', filter],
+    queryKey: [TIMELINE, filter],
     queryFn: ({ pageParam }) => readTimelinePage(db, filter, pageParam),
     initialPageParam: 0,
-    getNextPageParam: (last, pages) => (last.entries.length === PAGE_SIZE ? pages.length : null),
+    getNextPageParam: ({ entries: { length } }, _, offset) =>
+      length === pageSizeAt(offset) ? offset + length : null,
   };
 }
 
@@ -71,5 +78,18 @@ export function useTimeline(filter: TimelineFilter): Timeline {
   });
   const items = useMemo(() => data && withMonthHeaders(data.pages), [data]);
   const readMore = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
-  return { items, error, refetch, readMore };
+  const client = useQueryClient();
+  const forgetOlder = useCallback(() => {
+    client.setQueriesData<InfiniteData<TimelinePage>>(
+      { queryKey: [TIMELINE], stale: false },
+      (read) =>
+        read && read.pages.length > PAGES_NEAR_TOP
+          ? {
+              pages: read.pages.slice(0, PAGES_NEAR_TOP),
+              pageParams: read.pageParams.slice(0, PAGES_NEAR_TOP),
+            }
+          : undefined,
+    );
+  }, [client]);
+  return { items, error, refetch, readMore, forgetOlder };
 }

@@ -37,7 +37,11 @@ export function VehicleListScreen({ navigation }: RouteProps<'VehicleList'>): Re
     >
       {vehicles.map((vehicle, index) => {
         const remove = async (): Promise<void> => {
-          if ((await deleteVehicle(vehicle)) === 'deleted' && vehicles.length === 1)
+          if (
+            (await deleteVehicle(vehicle)) === 'deleted' &&
+            vehicles.length === 1 &&
+            navigation.isFocused()
+          )
             navigation.popToTop();
         };
         return (

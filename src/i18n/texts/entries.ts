@@ -27,7 +27,8 @@ const en = {
   changeType: 'Change type',
   changeTypeWarning: 'Date, odometer and note are kept. Fields that no longer apply are removed.',
   deleteTitle: 'Delete this entry?',
-  deleted: (count: number): string => (count === 1 ? 'Entry deleted' : `${count} entries deleted`),
+  deleted: (count: number): string =>
+    count === 1 ? 'Entry deleted' : `${count.toLocaleString('en')} entries deleted`,
   isThisRight: 'Is this right?',
   saveAnyway: 'Save anyway',
   future: 'The date is in the future.',
@@ -94,7 +95,8 @@ const de: typeof en = {
   changeTypeWarning:
     'Datum, Kilometerstand und Notiz bleiben. Felder, die nicht mehr passen, entfallen.',
   deleteTitle: 'Diesen Eintrag löschen?',
-  deleted: (count) => (count === 1 ? 'Eintrag gelöscht' : `${count} Einträge gelöscht`),
+  deleted: (count) =>
+    count === 1 ? 'Eintrag gelöscht' : `${count.toLocaleString('de')} Einträge gelöscht`,
   isThisRight: 'Stimmt das?',
   saveAnyway: 'Trotzdem speichern',
   future: 'Das Datum liegt in der Zukunft.',

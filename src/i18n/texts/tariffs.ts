@@ -22,7 +22,7 @@ const en = {
   newPrice: 'New price',
   removeChange: 'Remove this price',
   unpriced: (count: number): string =>
-    count === 1 ? '1 charge has no price.' : `${count} charges have no price.`,
+    count === 1 ? '1 charge has no price.' : `${count.toLocaleString('en')} charges have no price.`,
   giveTariff: 'Give them a tariff',
   priced: 'Charges priced',
 };
@@ -52,7 +52,9 @@ const de: typeof en = {
   newPrice: 'Neuer Preis',
   removeChange: 'Diesen Preis entfernen',
   unpriced: (count) =>
-    count === 1 ? '1 Ladevorgang hat keinen Preis.' : `${count} Ladevorgänge haben keinen Preis.`,
+    count === 1
+      ? '1 Ladevorgang hat keinen Preis.'
+      : `${count.toLocaleString('de')} Ladevorgänge haben keinen Preis.`,
   giveTariff: 'Tarif zuweisen',
   priced: 'Preise eingetragen',
 };

@@ -5,7 +5,7 @@ import { valueAxis } from '@/theme/axis';
 import type { EntryColorName } from '@/theme/colors';
 import { radius, space } from '@/theme/metrics';
 import { Text } from '../Text';
-import { useColors } from '../theme';
+import { useColors, useIsWide } from '../theme';
 import { Touchable } from '../Touchable';
 import { type Stack, StackedBars } from './StackedBars';
 
@@ -33,6 +33,7 @@ export function ScrollingBars({
 }: Props): ReactNode {
   const format = useFormat();
   const { accentSoft } = useColors();
+  const isWide = useIsWide();
   // The earlier pages are mostly out of sight, so they follow a moment later.
   const earlierCategories = useDeferredValue(categories);
   const { pages, axis } = useMemo(() => {
@@ -67,6 +68,8 @@ export function ScrollingBars({
         ))}
       </View>
       <FlatList
+        // A browser loses the scroll position when the tab bar changes sides.
+        key={String(isWide)}
         horizontal
         inverted
         data={pages}
