@@ -20,6 +20,7 @@ export function pricedCharge(entry: Entry, tariff: Tariff, tariffs: readonly Tar
     chargeKind: tariff.kind,
     unitPrice,
     fee,
+    workedOut: 'totalCost',
     totalCost: (totalCost ?? 0) + (fee ?? 0),
   };
 }

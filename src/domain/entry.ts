@@ -17,6 +17,7 @@ export const EXPENSE_TYPES = [
 ] as const;
 export const ENTRY_TYPES = ['fuel', 'charge', ...EXPENSE_TYPES, 'reading'] as const;
 export const FUEL_TYPES = ['petrol', 'diesel', 'lpg', 'cng', 'adblue'] as const;
+export const WORKED_OUT = ['quantity', 'totalCost'] as const;
 export const TIRE_SETS = ['summer', 'winter', 'allSeason'] as const;
 export const FINDING_KINDS = [
   'odometer',
@@ -52,6 +53,8 @@ export interface Entry extends Moment {
   unitPrice: number | null;
   /** Cents. Null on a reading, and on an imported row without a price. */
   totalCost: number | null;
+  /** The amount that followed from the other two, and so follows an edit. Null is the unit price. */
+  workedOut: (typeof WORKED_OUT)[number] | null;
   fuelType: FuelType | null;
   fullFill: boolean;
   missedPrevious: boolean;
@@ -103,6 +106,7 @@ export type LogEntry = Omit<
   Entry,
   | 'vehicleId'
   | 'unit'
+  | 'workedOut'
   | 'foreignCurrency'
   | 'foreignTotal'
   | 'exchangeRate'
@@ -158,6 +162,7 @@ export function buildEntry(input: EntryInput): Entry {
     unit: isFill(type) ? unitOf(fuelType ?? 'electricity') : null,
     unitPrice: fill.unitPrice ?? null,
     totalCost: cost.totalCost ?? null,
+    workedOut: fill.workedOut ?? null,
     fuelType,
     fullFill: fill.fullFill ?? false,
     missedPrevious: fill.missedPrevious ?? false,

@@ -92,13 +92,14 @@ export function sampleHousehold(now: number, names: SampleNames): Snapshot {
       km: number,
       amount: number,
       unitPrice: number,
-    ): Pick<EntryInput, 'odometerKm' | 'quantity' | 'unitPrice' | 'totalCost'> => {
+    ): Pick<EntryInput, 'odometerKm' | 'quantity' | 'unitPrice' | 'totalCost' | 'workedOut'> => {
       const quantity = Math.round(amount * 100) * 10;
       return {
         odometerKm: km * 1000,
         quantity,
         unitPrice,
         totalCost: Math.round((quantity * unitPrice) / 100_000),
+        workedOut: 'totalCost',
       };
     };
     const winter = Math.cos((date.getUTCMonth() * Math.PI) / 6);

@@ -45,6 +45,7 @@ export const initial: string[] = [
     unit text,
     unitPrice integer,
     totalCost integer,
+    workedOut text,
     fuelType text,
     fullFill integer not null default 0,
     missedPrevious integer not null default 0,

@@ -17,7 +17,9 @@ type Reader = FieldReader<EntryTextName>;
 type Charge = Pick<Entry, 'fee' | 'socStart' | 'socEnd' | 'solarShare'>;
 
 /** In the currency typed. */
-export type TypedAmounts = Amounts<number> & Charge & Pick<Entry, 'quantityEstimated'>;
+export type TypedAmounts = Amounts<number> &
+  Charge &
+  Pick<Entry, 'quantityEstimated' | 'workedOut'>;
 
 const NO_CHARGE: Charge = { fee: null, socStart: null, socEnd: null, solarShare: null };
 
@@ -54,7 +56,14 @@ export function amountsOf(
     const totalCost = isExpense(form.type)
       ? read.cents('totalCost', { allowsNegative: true })
       : null;
-    return { ...charge, quantity: null, unitPrice: null, totalCost, quantityEstimated: false };
+    return {
+      ...charge,
+      quantity: null,
+      unitPrice: null,
+      totalCost,
+      quantityEstimated: false,
+      workedOut: null,
+    };
   }
   const unit = shownUnit(storedUnitOf(form), context.units);
   const fee = charge.fee ?? 0;
@@ -77,6 +86,7 @@ export function amountsOf(
     fee: holdsFee ? charge.fee : null,
     totalCost: amounts.totalCost === null ? null : amounts.totalCost + (holdsFee ? fee : 0),
     quantityEstimated: estimate !== null,
+    workedOut: total ? (quantity ? null : 'quantity') : 'totalCost',
   };
 }
 

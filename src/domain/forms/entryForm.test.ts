@@ -45,6 +45,20 @@ test.each<[Partial<EntryForm>, object]>([
   expect(save(typed)).toMatchObject(stored);
 });
 
+test.each<[Partial<EntryForm>, Partial<EntryForm>, object]>([
+  [{ quantity: '53', totalCost: '63' }, { quantity: '35' }, { totalCost: 6300, unitPrice: 18_000 }],
+  [{ quantity: '53', unitPrice: '1.8' }, { quantity: '35' }, { totalCost: 6300 }],
+  [
+    { unitPrice: '1.5', totalCost: '63' },
+    { unitPrice: '1.8' },
+    { totalCost: 6300, quantity: 35_000 },
+  ],
+  [{ type: 'charge', quantity: '2', totalCost: '12' }, { quantity: '20' }, { totalCost: 1200 }],
+  [{ type: 'charge', tariffId: 'home', quantity: '2' }, { quantity: '20' }, { totalCost: 600 }],
+])('%j, corrected to %j, keeps what else was typed', (typed, correction, stored) => {
+  expect(save(correction, { base: save(typed) })).toMatchObject(stored);
+});
+
 test('with pounds, 139.9 a litre is pence', () => {
   expect(save({ quantity: '22.44', unitPrice: '139.9' }, { currency: 'GBP' }).totalCost).toBe(3139);
 });

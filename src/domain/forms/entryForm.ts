@@ -69,12 +69,13 @@ export function entryToForm(context: EntryContext): EntryForm {
   };
   if (!isFill(base.type) || totalCost === null) return form;
   // The amounts that follow from the others are left empty, so that they follow an edit too.
-  const shorter = [
-    { ...form, totalCost: '', unitPrice: '' },
-    { ...form, totalCost: '' },
-  ];
+  const left = base.workedOut && { ...form, [base.workedOut]: '' };
+  const givesTheSame = (candidate: EntryForm): boolean => {
+    const amounts = amountsOf(candidate, context);
+    return amounts.totalCost === totalCost && amounts.quantity === base.quantity;
+  };
   return (
-    shorter.find((candidate) => amountsOf(candidate, context).totalCost === totalCost) ?? {
+    (left && [{ ...left, unitPrice: '' }, left].find(givesTheSame)) ?? {
       ...form,
       unitPrice: base.quantity ? '' : form.unitPrice,
     }

@@ -1,6 +1,13 @@
 import * as z from 'zod/mini';
 import { JPEG, PDF } from '@/domain/attachment';
-import { ENTRY_TYPES, EXPENSE_TYPES, FINDING_KINDS, FUEL_TYPES, TIRE_SETS } from '@/domain/entry';
+import {
+  ENTRY_TYPES,
+  EXPENSE_TYPES,
+  FINDING_KINDS,
+  FUEL_TYPES,
+  TIRE_SETS,
+  WORKED_OUT,
+} from '@/domain/entry';
 import { LIMITS } from '@/domain/limits';
 import { type OwnTable, type OwnTables, RECORD_TABLES } from '@/domain/records';
 import { REMINDER_KINDS, REMINDER_STATES } from '@/domain/reminder';
@@ -108,6 +115,7 @@ export const ROW_SCHEMAS: { [Table in OwnTable]: z.ZodMiniType<OwnTables[Table]>
     unit: maybe(z.enum(STORED_UNITS)),
     unitPrice: maybe(whole),
     totalCost: maybe(whole),
+    workedOut: maybe(z.enum(WORKED_OUT)),
     fuelType: maybe(z.enum(FUEL_TYPES)),
     fullFill: flag,
     missedPrevious: flag,
