@@ -76,3 +76,21 @@ test('photos are shrunk, turned upright and stripped; they zoom, page and reorde
     .poll(() => page.locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBe(40);
 });
+
+test('a picture with a transparent ground does not turn black', async ({ app, page }) => {
+  await app.open({ Vehicle: [aVehicle()] });
+  const clear = await page.evaluate(() => document.createElement('canvas').toDataURL());
+  await app.openTab('Settings');
+  await app.press('Vehicles');
+  await app.press('Golf');
+  await app.pickFile('Gallery', 'a.png', Buffer.from(clear.split(',')[1]!, 'base64'), 'image/png');
+  const opacity = await page
+    .locator('img[src^="blob:"]')
+    .evaluate(async (image: HTMLImageElement) => {
+      await image.decode();
+      const context = document.createElement('canvas').getContext('2d')!;
+      context.drawImage(image, 0, 0);
+      return context.getImageData(0, 0, 1, 1).data[3];
+    });
+  expect(opacity).toBe(0);
+});

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { PDF } from '@/domain/attachment';
+import { fileTypeOf } from '@/domain/attachment';
 import { changesBetween, type TableChanges } from '@/domain/merge/changes';
 import { type MergeChoices, mergeSnapshots } from '@/domain/merge/merge';
 import { type Pace, pacer, stage } from '@/domain/pacer';
@@ -19,10 +19,7 @@ export type RestoreMode = 'replace' | MergeChoices;
 const FILES_SHARE = 0.8;
 
 type WithFile = { id: string; filePath: string };
-const withFiles = (rows: Snapshot): (WithFile & { mime?: string })[] => [
-  ...rows.VehiclePhoto,
-  ...rows.Receipt,
-];
+const withFiles = (rows: Snapshot): WithFile[] => [...rows.VehiclePhoto, ...rows.Receipt];
 
 export class CurrencyMismatch extends Error {}
 
@@ -69,8 +66,9 @@ export async function restoreBackup(
       ({ id, filePath }) => backup.fileNames.has(filePath) && !present.has(paths.get(id) ?? ''),
     );
     const onFile = async (name: string, bytes: () => Uint8Array<ArrayBuffer>): Promise<void> => {
-      for (const { id, mime } of wanted.filter(({ filePath }) => filePath === name)) {
-        const path = await storeFile(store, bytes(), mime === PDF ? 'pdf' : 'jpg');
+      for (const { id } of wanted.filter(({ filePath }) => filePath === name)) {
+        const content = bytes();
+        const path = await storeFile(store, content, fileTypeOf(content).extension);
         written.push(path);
         paths.set(id, path);
       }

@@ -9,7 +9,7 @@ const writtenSinceStart = new Set<string>();
 export async function storeFile(
   { files, newId }: Pick<Store, 'files' | 'newId'>,
   bytes: Uint8Array<ArrayBuffer>,
-  extension: 'jpg' | 'pdf' | 'json',
+  extension: 'jpg' | 'png' | 'pdf' | 'json',
 ): Promise<string> {
   const name = `${newId()}.${extension}`;
   writtenSinceStart.add(name);

@@ -12,10 +12,16 @@ export interface PickedImage {
   uri: string;
   /** 0 where the picker does not tell. */
   pixels: number;
+  /** A MIME type or a file name. */
+  type: string;
 }
 
 function imagesOf({ assets }: ImagePickerResult): PickedImage[] {
-  return (assets ?? []).map(({ uri, width, height }) => ({ uri, pixels: width * height }));
+  return (assets ?? []).map(({ uri, width, height, mimeType }) => ({
+    uri,
+    pixels: width * height,
+    type: mimeType ?? uri,
+  }));
 }
 
 /** The system's gallery needs no permission. */
@@ -40,12 +46,19 @@ export async function pendingPhotos(): Promise<PickedImage[]> {
   return result && 'assets' in result ? imagesOf(result) : [];
 }
 
-/** A JPEG of the pixels alone: upright, without tags, and never enlarged. */
-export async function reencode(uri: string, longEdge: number): Promise<Uint8Array<ArrayBuffer>> {
+/** A JPEG would turn their transparent parts black. */
+const MAY_BE_TRANSPARENT = /(png|gif|webp|svg(\+xml)?)$/i;
+
+/** The pixels alone: upright, without tags, and never enlarged. */
+export async function reencode(
+  { uri, type }: PickedImage,
+  longEdge: number,
+): Promise<Uint8Array<ArrayBuffer>> {
   const context = ImageManipulator.manipulate(uri, { maxWidth: longEdge, maxHeight: longEdge });
   try {
     const image = await context.renderAsync();
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+    const format = MAY_BE_TRANSPARENT.test(type) ? SaveFormat.PNG : SaveFormat.JPEG;
+    const saved = await image.saveAsync({ format, compress: 0.8 });
     image.release();
     return await takeBytes(saved.uri);
   } finally {

@@ -2,7 +2,8 @@ import { storedFile } from './files.web';
 import type * as Phone from './localFiles';
 
 // The type is ours, never the file's, so that nothing from a backup can open as a page.
-const typeOf = (name: string): string => (name.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg');
+const typeOf = (name: string): string =>
+  name.endsWith('.pdf') ? 'application/pdf' : name.endsWith('.png') ? 'image/png' : 'image/jpeg';
 
 export const addressOf: typeof Phone.addressOf = (name) =>
   storedFile(name).then(

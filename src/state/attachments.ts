@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { removeUnusedFiles, storeFile } from '@/data/storedFiles';
-import { type Attachment, isPdf, JPEG, PDF } from '@/domain/attachment';
+import { type Attachment, fileTypeOf, isPdf, PDF } from '@/domain/attachment';
 import { LIMITS } from '@/domain/limits';
 import { useTexts } from '@/i18n/context';
 import { attachmentTexts } from '@/i18n/texts/attachments';
@@ -29,7 +29,7 @@ interface Options {
 
 export interface Attaching {
   kind: Options['kind'];
-  items: { id: string; isPdf: boolean; address: string | null | undefined }[];
+  items: { id: string; isPdf: boolean; needsPaper: boolean; address: string | null | undefined }[];
   problem: { message: string; openSettings?: (() => Promise<void>) | null } | null;
   onAdd: (source: Source) => Promise<void>;
   onRemove: (index: number) => void;
@@ -51,24 +51,26 @@ export function useAttachments({ kind, value, onChange, beforePicking }: Options
     setProblem({ message });
     return [];
   };
-  const keep = async (bytes: Uint8Array<ArrayBuffer>, mime: string): Promise<Attachment[]> => {
-    const filePath = await storeFile(store, bytes, mime === PDF ? 'pdf' : 'jpg');
+  const keep = async (bytes: Uint8Array<ArrayBuffer>): Promise<Attachment[]> => {
+    const { mime, extension } = fileTypeOf(bytes);
+    const filePath = await storeFile(store, bytes, extension);
     written.push(filePath);
     return [{ id: store.newId(), filePath, mime }];
   };
-  const keepImage = async ({ uri, pixels }: PickedImage): Promise<Attachment[]> => {
-    if (pixels > LIMITS.megapixels * 1e6) return refuse(texts.tooManyPixels(LIMITS.megapixels));
-    const bytes = await reencode(uri, LIMITS.longEdge).catch(() => null);
-    return bytes ? keep(bytes, JPEG) : refuse(texts.unreadable);
+  const keepImage = async (image: PickedImage): Promise<Attachment[]> => {
+    if (image.pixels > LIMITS.megapixels * 1e6)
+      return refuse(texts.tooManyPixels(LIMITS.megapixels));
+    const bytes = await reencode(image, LIMITS.longEdge).catch(() => null);
+    return bytes ? keep(bytes) : refuse(texts.unreadable);
   };
   const pickFile = async (): Promise<Attachment[]> => {
     const file = await pickDocument([PDF, 'image/*']);
     if (!file) return [];
     if (file.size > LIMITS.fileMegabytes * 1e6) return refuse(texts.tooLarge(LIMITS.fileMegabytes));
     const bytes = await file.read(0, file.size);
-    if (!isPdf(bytes)) return keepImage({ uri: file.uri, pixels: 0 });
+    if (!isPdf(bytes)) return keepImage({ uri: file.uri, pixels: 0, type: file.name });
     release(file.uri);
-    return keep(bytes, PDF);
+    return keep(bytes);
   };
   const pickImages = async (source: Source, room: number): Promise<Attachment[]> => {
     const picked = await (source === 'gallery'
@@ -88,9 +90,10 @@ export function useAttachments({ kind, value, onChange, beforePicking }: Options
 
   return {
     kind,
-    items: value.map(({ id, mime }, index) => ({
+    items: value.map(({ id, mime, filePath }, index) => ({
       id,
       isPdf: mime === PDF,
+      needsPaper: filePath.endsWith('.png'),
       address: addresses[index],
     })),
     problem,

@@ -65,6 +65,9 @@ export const entryColors = {
 
 export type EntryColorName = keyof typeof entryColors;
 
+/** Behind a picture with transparent parts, in both themes. */
+export const PAPER = light.surface;
+
 /** Black or white, whichever reads better on a #RRGGBB ground. */
 export function inkOn(ground: string): string {
   const channel = (at: number): number => Number.parseInt(ground.slice(at, at + 2), 16);

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { JPEG, PDF } from '@/domain/attachment';
+import { JPEG, PDF, PNG } from '@/domain/attachment';
 import {
   ENTRY_TYPES,
   EXPENSE_TYPES,
@@ -140,7 +140,7 @@ export const ROW_SCHEMAS: { [Table in OwnTable]: z.ZodMiniType<OwnTables[Table]>
     importId: maybe(id),
     importKey: maybe(text),
   }),
-  Receipt: z.object({ ...record, entryId: id, filePath: text, mime: z.enum([JPEG, PDF]) }),
+  Receipt: z.object({ ...record, entryId: id, filePath: text, mime: z.enum([JPEG, PNG, PDF]) }),
   Reminder: z.object({
     ...ofVehicle,
     kind: z.enum(REMINDER_KINDS),

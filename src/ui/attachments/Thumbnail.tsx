@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PAPER } from '@/theme/colors';
 import { radius } from '@/theme/metrics';
 import { type Glyph, Icon } from '../Icon';
 import { useColors } from '../theme';
@@ -21,7 +22,7 @@ export function Thumbnail(props: {
           recyclingKey={address}
           cachePolicy="memory"
           accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, { backgroundColor: PAPER }]}
         />
       ) : (
         <Icon glyph={glyph} color="muted" size={28} />

@@ -21,7 +21,7 @@ import { MOST_ZOOM, ZoomableImage } from './ZoomableImage';
 export interface Viewable {
   kind: 'photos' | 'receipts';
   /** An address is null where the file is missing. */
-  items: { id: string; isPdf: boolean; address: string | null | undefined }[];
+  items: { id: string; isPdf: boolean; needsPaper: boolean; address: string | null | undefined }[];
   onRemove: (index: number) => void;
   onMove: (from: number, to: number) => void;
   onOpenPdf: (index: number) => Promise<void>;
@@ -113,6 +113,7 @@ export function Viewer(
             <ZoomableImage
               address={item.address}
               label={title}
+              needsPaper={item.needsPaper}
               zoom={zoom}
               onZoom={setZoom}
               onSwipe={turn}

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Animated, type GestureResponderEvent, PanResponder, StyleSheet, View } from 'react-native';
+import { PAPER } from '@/theme/colors';
 
 export const MOST_ZOOM = 6;
 const PAGES_AT = 60;
@@ -8,6 +9,7 @@ const PAGES_AT = 60;
 interface Props {
   address: string;
   label: string;
+  needsPaper: boolean;
   zoom: number;
   onZoom: (zoom: number) => void;
   onSwipe: (step: 1 | -1) => void;
@@ -67,7 +69,7 @@ export function ZoomableImage(props: Props): ReactNode {
           accessibilityLabel={props.label}
           contentFit="contain"
           cachePolicy="memory"
-          style={styles.picture}
+          style={[styles.picture, props.needsPaper && { backgroundColor: PAPER }]}
         />
       </Animated.View>
     </View>
