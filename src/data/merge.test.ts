@@ -1,8 +1,11 @@
 import { backUp, contentsOf, openHousehold, restore } from '@test/household';
+import { importFile } from '@test/importing';
 import { Random } from '@test/random';
 import { anEntry, aRecurringCost, aReminder, aTariff, aVehicle, fills } from '@test/records';
 import { openTestStore, type TestStore } from '@test/store';
 import { checkLog } from '@/domain/check/checkLog';
+import { renamedAsIn } from '@/domain/merge/aliases';
+import { changesBetween } from '@/domain/merge/changes';
 import { type MergeChoices, PLAIN_MERGE } from '@/domain/merge/merge';
 import { findTwins } from '@/domain/merge/twins';
 import { deleteEntries, readReceipts, saveEntry } from './entries';
@@ -155,4 +158,25 @@ test('one car made on two phones becomes one, and the log check questions what w
   expect(
     checkLog(await readAnalysis(here.db, merged.Vehicle![0])).map(({ cause }) => cause.is),
   ).toEqual(['twin', 'needlessMark']);
+});
+
+test('a file that both phones imported counts once, and keeps a receipt that one added', async () => {
+  const file = 'Date,Odometer,Litres,Total\n2026-03-01,1000,40,70\n2026-03-09,1500,35,63\n';
+  const parking = 'Date,Type,Total\n2026-03-02,parking,2\n2026-03-02,parking,2';
+  const [one, other] = [await openTestStore(), await openTestStore()];
+  for (const store of [one, other])
+    for (const text of [file, parking]) await importFile(text, {}, store);
+  const filePath = await storeFile(other, Uint8Array.of(1), 'jpg');
+  for (const entry of (await readSnapshot(other.db)).Entry)
+    await saveEntry(other, entry, [{ id: `for ${entry.id}`, mime: 'image/jpeg', filePath }]);
+  const before = await readSnapshot(one.db);
+  await merge(other, one, { same: findTwins(before, await readSnapshot(other.db)) });
+  await merge(one, other);
+
+  const after = await readSnapshot(one.db);
+  expect(after.Entry.map(({ totalCost }) => totalCost).sort()).toEqual([200, 200, 6300, 7000]);
+  expect(after.Receipt).toHaveLength(4);
+  expect(await contentsOf(other)).toEqual(await contentsOf(one));
+  const preview = await changesBetween(await renamedAsIn(after, before), after);
+  expect(preview.flatMap(({ deleted }) => deleted)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 /** What differs between two devices that hold the same row. */
-const DEVICE_FIELDS = ['filePath', 'notificationId', 'updatedAt'];
+const DEVICE_FIELDS = ['filePath', 'notificationId', 'importId', 'updatedAt'];
 
 function canonical(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
@@ -12,7 +12,9 @@ function canonical(value: unknown): unknown {
 const contentOf = (row: object): string => JSON.stringify(canonical(row));
 
 export function isSameContent<Row extends object>(a: Row, b: Row): boolean {
-  for (const field in a) if (a[field] !== b[field]) return contentOf(a) === contentOf(b);
+  for (const field in a)
+    if (a[field] !== b[field] && !DEVICE_FIELDS.includes(field))
+      return contentOf(a) === contentOf(b);
   return true;
 }
 

@@ -9,6 +9,7 @@ import {
   type Tombstone,
 } from '../records';
 import { isAsPosted } from '../recurringCost';
+import { aliasOf, followAliases, importedOnBoth } from './aliases';
 import { newerOf } from './content';
 import type { Twin } from './twins';
 
@@ -42,8 +43,10 @@ export async function mergeSnapshots(
   const tombstones = mergeTombstones([
     ...mine.Tombstone,
     ...theirs.Tombstone,
-    ...choices.same.map(aliasOf),
+    ...choices.same.map((twin) => aliasOf(twin.table, twin.mine, twin.theirs)),
   ]);
+  for (const alias of await importedOnBoth(mine, theirs, tombstones, pace))
+    tombstones.set(alias.id, alias);
   const candidates = new Map<string, Candidate>();
   const sides = [
     [mine, choices.keepDeletedThere],
@@ -105,12 +108,6 @@ async function activityOf(
   return latest;
 }
 
-/** The greater id gives way, so aliases form no circle and both devices choose alike. */
-function aliasOf({ table, mine, theirs }: Twin): Tombstone {
-  const [mergedInto, id] = mine < theirs ? [mine, theirs] : [theirs, mine];
-  return { id, tableName: table, deletedAt: 0, mergedInto };
-}
-
 function mergeTombstones(all: Tombstone[]): Map<string, Tombstone> {
   const merged = new Map<string, Tombstone>();
   for (const tombstone of all) {
@@ -123,17 +120,6 @@ function mergeTombstones(all: Tombstone[]): Map<string, Tombstone> {
     });
   }
   return merged;
-}
-
-function followAliases(row: AnyRecord, tombstones: Map<string, Tombstone>): AnyRecord {
-  let followed = row;
-  for (const field of ['id', 'vehicleId', 'tariffId']) {
-    let id = Reflect.get(row, field) as string | null | undefined;
-    for (let next; id && (next = tombstones.get(id)?.mergedInto) && next < id; id = next) {
-      followed = { ...followed, [field]: next };
-    }
-  }
-  return followed;
 }
 
 /** The newer of two records of one vehicle, with its gaps filled from the other. */

@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useId, useState } from 'react';
 import { currenciesDiffer, restoreBackup, restoredRows, type RestoreMode } from '@/data/restore';
+import { renamedAsIn } from '@/domain/merge/aliases';
 import { changesBetween } from '@/domain/merge/changes';
 import { type MergeChoices, PLAIN_MERGE } from '@/domain/merge/merge';
 import { findTwins } from '@/domain/merge/twins';
@@ -47,7 +48,8 @@ export function RestoreReview({ file, backup, mine }: Picked): ReactNode {
     queryKey: ['restoreChanges', useId(), mode],
     queryFn: async () => {
       if (isRefused || isEmpty) return [];
-      const all = await changesBetween(mine, await restoredRows(mine, backup, mode));
+      const after = await restoredRows(mine, backup, mode);
+      const all = await changesBetween(await renamedAsIn(after, mine), after);
       return all.filter(
         ({ added, changed, deleted }) => added.length + changed.length + deleted.length > 0,
       );

@@ -123,7 +123,7 @@ const de: typeof en = {
     Receipt: 'Belege',
     Tariff: 'Tarife',
     Reminder: 'Erinnerungen',
-    RecurringCost: 'Wiederkehrende Kosten',
+    RecurringCost: 'Wieder\u00ADkehrende Kosten',
   },
   withoutFiles: (count) =>
     `Fotos und Belege, deren Datei in dieser Sicherung fehlt: ${count}. Was schon auf diesem Gerät liegt, bleibt.`,
