@@ -170,7 +170,13 @@ export async function planImport(
     const answered = Object.hasOwn(choices.targets ?? {}, nameInFile)
       ? choices.targets?.[nameInFile]
       : undefined;
-    const likely = likelyTarget(candidates, found, groups.size === 1, drive !== null);
+    // The name that a nameless file gets says nothing about which vehicle it is.
+    const likely = likelyTarget(
+      candidates,
+      { ...found, name: nameInFile && name },
+      groups.size === 1,
+      drive !== null,
+    );
     const isOtherCar =
       likely &&
       nameInFile !== '' &&

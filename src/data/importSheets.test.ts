@@ -310,3 +310,91 @@ test('an umlaut that first comes late in a long Windows file is read', async () 
     note: 'Süd €',
   });
 });
+
+test.each<[string, string[], string[]]>([
+  [
+    'litres beside kWh',
+    [
+      'Datum;km-Stand;kWh;Liter;Betrag',
+      '1.3.26;1000;;30;54',
+      '3.3.26;1050;10;;3',
+      '20.3.26;2000;90;31;56',
+    ],
+    ['petrol 1000 30 54 F', 'charge 1050 10 3', 'petrol 2000 31 56 F', 'charge 2000 90 -'],
+  ],
+  [
+    'a price and a cost for each energy',
+    [
+      'Datum;km-Stand;Liter;€/l;kWh;€/kWh;Benzinkosten;Stromkosten',
+      '1.3.26;1000;30;1,8;10;0,3;54;3',
+    ],
+    ['petrol 1000 30 54 F', 'charge 1000 10 3'],
+  ],
+  [
+    'a column for each kind of cost',
+    ['Datum;km-Stand;Diesel;Steuer;Werkstatt', '1.3.26;1000;95,00;;', '3.3.26;;;120;380,50'],
+    ['diesel 1000 - 95 F', 'tax - - 120', 'service - - 380.5'],
+  ],
+  [
+    'kinds of cost and their sum',
+    ['Date,Odometer,Litres,Fuel,Car wash,Total', '2026-03-01,1000,30,54,8,62'],
+    ['petrol 1000 30 54 F', 'wash 1000 - 8'],
+  ],
+  [
+    'a tax and a fee within the total',
+    [
+      'Date,Odometer,Litres,Tax,Service charge,Tyre pressure,Total',
+      '2026-03-01,1000,30,9,1,2.4,54',
+    ],
+    ['petrol 1000 30 54 F'],
+  ],
+  [
+    'an old and a new reading, net and gross',
+    ['Datum;km alt;km neu;Liter;Betrag netto;Betrag brutto', '1.3.26;500;1000;40;60,50;72'],
+    ['petrol 1000 40 72 F'],
+  ],
+  [
+    'pieces in the quantity column',
+    [
+      'date,quantity,cost,type',
+      '2026-03-01,40,72,Gas',
+      '2026-03-02,2,30,Wipers',
+      '2026-03-09,35,70,V-Power',
+    ],
+    ['petrol - 40 72 F', 'other - - 30', 'petrol - 35 70 F'],
+  ],
+  [
+    'an unreadable fill, newest first',
+    [
+      'Datum;km-Stand;Liter;Betrag',
+      '12.4.26;2000;35;63',
+      '31.2.26;1500;35;63',
+      '15.2.26;1000;35;63',
+    ],
+    ['petrol 1000 35 63 F', 'petrol 2000 35 63 FM'],
+  ],
+])('a sheet with %s', async (_, sheet, expected) => {
+  const { lines } = await importFile(sheet.join('\n'));
+  expect(lines.map((line) => line.slice('2026-03-01 '.length))).toEqual(expected);
+});
+
+test('percent cells of a workbook are percentages', async () => {
+  const head = ['Datum', 'kWh', 'SoC Start', 'SoC Ende', 'Solar'];
+  const { entries } = await importFile(
+    workbook({ Log: [head, [new Date('2026-03-01'), 30, 0.3, 1, 0.5]] }),
+  );
+  expect(entries).toMatchObject([{ socStart: 30, socEnd: 100, solarShare: 50 }]);
+});
+
+test('a nameless file goes to the vehicle that fits, not to one that an import named', async () => {
+  const Vehicle = [
+    aVehicle({ name: 'Vehicle' }),
+    aVehicle({ id: 'zoe', name: 'Zoe', powertrain: 'electric' }),
+  ];
+  const { entries } = await importFile(
+    'Date,kWh,Total\n2026-03-01,20,6',
+    {},
+    await openTestStore({ Vehicle }),
+  );
+  expect(entries).toMatchObject([{ vehicleId: 'zoe' }]);
+});

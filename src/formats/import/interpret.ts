@@ -9,10 +9,12 @@ import {
   VOLUME_UNITS,
   type VolumeUnit,
 } from '@/domain/units';
+import { markGaps } from './lostFills';
 import type { ImportFile } from './readFile';
 import { type ReadPart, readPart, type ReadRow } from './readPart';
 import { distanceUnitOf, quantityUnitOf, type RowEntry, rowEntry } from './rowEntry';
 import { handKept, withHeaderUnits } from './sheet/handKept';
+import { unfoldColumns } from './sheet/sideBySide';
 import type { Mapping, SkipReason } from './source';
 import type { DateOrder } from './values/dates';
 
@@ -186,9 +188,11 @@ export async function interpret(
   for (const [index, original] of file.parts.entries()) {
     const part = { ...original, columns: answers.mappings?.[index] ?? original.columns };
     const own = stage(pace, index / file.parts.length / 2, (index + 1) / file.parts.length / 2);
-    parts.push(
-      await readPart(original.source === handKept ? withHeaderUnits(part) : part, usual, own),
-    );
+    const table =
+      original.source === handKept
+        ? await unfoldColumns(withHeaderUnits(part), stage(own, 0, 0))
+        : part;
+    parts.push(await readPart(table, usual, own));
   }
   // One table of a file settles the order for the others.
   const settled = parts.find(({ dateOrders }) => dateOrders.length === 1)?.dateOrders[0];
@@ -214,7 +218,7 @@ export async function interpret(
   const rows: FileEntry[] = [];
   const trips = new Map<string, FileEntry[]>();
   const skipped: Skipped[] = [];
-  for (const [index, { part, dateOrders, countsTrips, ...read }] of parts.entries()) {
+  for (const [index, { part, dateOrders, countsTrips, namesFills, ...read }] of parts.entries()) {
     const { sheet: name, source } = file.parts[index] ?? { sheet: '', source: handKept };
     const sheet = name ? { sheet: name } : undefined;
     const dateOrder =
@@ -228,13 +232,14 @@ export async function interpret(
       volumeUnit,
       dateOrder: dateOrder ?? 'dmy',
       isElectric: usual.isElectric,
+      namesFills,
       now: usual.now,
     };
-    for (const one of read.skipped) skipped.push({ ...one, ...sheet });
+    const [lost, firstRow] = [read.skipped, rows.length];
     await eachPaced(read.rows, stage(pace, 0.5, 1), (row) => {
       const result = rowEntry(row, part, defaults);
       if (typeof result === 'string')
-        return void skipped.push({ line: row.line, reason: result, ...sheet });
+        return void lost.push({ line: row.line, reason: result, texts: row.texts });
       // Before readings are counted back or amounts converted, so that other answers still match.
       Object.assign(result.entry, {
         importedFrom: source.id,
@@ -247,6 +252,8 @@ export async function interpret(
           .get(result.vehicle)
           ?.push(result);
     });
+    markGaps(rows.slice(firstRow), lost);
+    for (const { line, reason } of lost) skipped.push({ line, reason, ...sheet });
   }
   for (const own of trips.values()) {
     const answered = trips.size === 1 ? answers.latestReading : undefined;

@@ -9,7 +9,7 @@ import type { Part, Refinement, Role, Row, SkipReason } from './source';
 import { fittingOrders } from './values/dateOrder';
 import { type DateOrder, monthNamed, readWritten, type Written } from './values/dates';
 import { codeOf, markOf, type NumberReader, numberReader } from './values/numbers';
-import { NOTHING } from './values/words';
+import { NOTHING, readCategory } from './values/words';
 
 const DISTANCES = ['odometer', 'trip', 'oldOdometer'] as const;
 const MONEY = ['total', 'fee', 'foreignTotal'] as const;
@@ -25,6 +25,7 @@ const DECIMALS = [
   'coversMonths',
   'utcOffset',
 ] as const;
+const PERCENTS = [['socStart', 'socEnd'], ['solarShare']] as const;
 const NUMBERS = [...DISTANCES, ...MONEY, ...DECIMALS];
 export type NumberRole = (typeof NUMBERS)[number];
 
@@ -39,17 +40,19 @@ export interface ReadRow {
 export interface ReadPart {
   part: Part;
   rows: ReadRow[];
-  skipped: { line: number; reason: SkipReason }[];
+  skipped: { line: number; reason: SkipReason; texts: Refinement }[];
   /** More than one leaves a question. */
   dateOrders: DateOrder[];
   /** It has trip distances and next to no readings. */
   countsTrips: boolean;
+  /** Its type column has a word for fills, so a row with another word need not be one. */
+  namesFills: boolean;
 }
 
 const SUM =
   /^(sum|summe|total|gesamt|average|avg|mittel|durchschnitt|ø|zwischensumme|subtotal|grand total)/;
 
-function textsOf({ cells }: Row, part: Part, roles: [Role, number][]): Refinement {
+function textsOf({ cells, texts: own }: Row, part: Part, roles: [Role, number][]): Refinement {
   const texts: Refinement = {};
   for (const [role, column] of roles) if (cells[column]) texts[role] = cells[column];
   if (cells.length > part.headers.length && cells.slice(part.headers.length).some(Boolean))
@@ -57,6 +60,7 @@ function textsOf({ cells }: Row, part: Part, roles: [Role, number][]): Refinemen
   return Object.assign(
     texts,
     part.refine?.((column) => (typeof column === 'number' ? cells[column] : texts[column]) ?? ''),
+    own,
   );
 }
 
@@ -127,6 +131,17 @@ function priceScaleOf(rows: ReadRow[], part: Part, currency: string): Exact {
   return fraction(1, (Number.isNaN(ratio) ? saysPence : Math.abs(ratio / 100 - 1) < 0.1) ? 100 : 1);
 }
 
+/** Columns that never pass 1 and show no percent sign hold fractions. */
+function toPercent(rows: ReadRow[], roles: readonly NumberRole[]): void {
+  const isPercent = ({ texts, numbers }: ReadRow): boolean =>
+    roles.some(
+      (role) => approximate(numbers[role] ?? fraction(0)) > 1 || texts[role]?.includes('%'),
+    );
+  if (rows.some(isPercent)) return;
+  for (const { numbers } of rows)
+    for (const role of roles) numbers[role] &&= times(numbers[role], fraction(100));
+}
+
 export async function readPart(
   part: Part,
   context: { now: number; currency: string },
@@ -159,8 +174,9 @@ export async function readPart(
     return { line, texts, written, numbers };
   };
   await eachPaced(part.rows, stage(pace, 0.3, 1), (row, index) => {
-    const result = read(row, all[index] ?? {});
-    if (typeof result === 'string') skipped.push({ line: row.line, reason: result });
+    const texts = all[index] ?? {};
+    const result = read(row, texts);
+    if (typeof result === 'string') skipped.push({ line: row.line, reason: result, texts });
     else rows.push(result);
   });
 
@@ -168,6 +184,9 @@ export async function readPart(
   const scale = part.isExact ? fraction(1) : priceScaleOf(rows, part, context.currency);
   if (scale.numerator !== scale.denominator)
     for (const { numbers } of rows) numbers.unitPrice &&= times(numbers.unitPrice, scale);
+  if (part.mayHoldFractions)
+    for (const roles of PERCENTS)
+      if (roles.some((role) => role in part.columns)) toPercent(rows, roles);
   const count = (role: NumberRole): number =>
     rows.filter(({ numbers }) => numbers[role]?.numerator).length;
   const dated = rows
@@ -186,6 +205,9 @@ export async function readPart(
       : dated.length > 0
         ? await runPaced(fittingOrders(dated, context.now), () => pace(1))
         : [],
+    namesFills: rows.some(({ texts }) =>
+      /^(fuel|charge)$/.test((texts.type && readCategory(texts.type)) ?? ''),
+    ),
     countsTrips: count('odometer') < 2 && count('trip') > count('odometer'),
   };
 }

@@ -20,7 +20,7 @@ import {
   storeUnitPrice,
   type VolumeUnit,
 } from '@/domain/units';
-import type { ReadRow } from './readPart';
+import type { ReadPart, ReadRow } from './readPart';
 import type { Part, Role, SkipReason } from './source';
 import { type DateOrder, momentOf } from './values/dates';
 import { splitNumber } from './values/numbers';
@@ -42,6 +42,7 @@ export interface Defaults {
   dateOrder: DateOrder;
   /** Whether an amount without a unit is kWh. */
   isElectric: boolean;
+  namesFills: ReadPart['namesFills'];
   now: number;
 }
 
@@ -86,6 +87,11 @@ export function quantityUnitOf(
     ? part.volumeUnit
     : (own ?? part.volumeUnit);
 }
+
+const MOST_PIECES = 9;
+
+const isUnknownType = (text = ''): boolean =>
+  (readCategory(text) ?? readFuel(text) ?? readFlag(text)) === undefined;
 
 function typeOf({ texts, numbers }: ReadRow, { holds }: Part, isPower: boolean): EntryType {
   const fill = isPower ? 'charge' : 'fuel';
@@ -132,6 +138,12 @@ export function rowEntry(row: ReadRow, part: Part, defaults: Defaults): RowEntry
       : (told ?? (defaults.isElectric && !texts.fuel ? 'kWh' : defaults.volumeUnit));
   const hasFillColumns = !part.holds && !('type' in part.columns) && 'quantity' in part.columns;
   let type = typeOf(row, part, unit === 'kWh');
+  const hasOwnName = defaults.namesFills && !part.holds && isUnknownType(texts.type);
+  // "Wipers, 2" counts pieces, while "V-Power, 41.3" is a fill.
+  if (hasOwnName && numbers.quantity) {
+    const count = approximate(numbers.quantity);
+    if (Number.isInteger(count) && count <= MOST_PIECES) type = 'other';
+  }
   // In a list of fills, a row that only lacks its quantity is still one.
   if (
     hasFillColumns &&
@@ -182,7 +194,8 @@ export function rowEntry(row: ReadRow, part: Part, defaults: Defaults): RowEntry
       : 'partial' in part.columns
         ? !partial || partial === 'full'
         : type === 'fuel';
-  const label = isFill(type) || isPlainCategory(texts.type ?? '') ? '' : texts.type;
+  const label =
+    (isFill(type) && !hasOwnName) || isPlainCategory(texts.type ?? '') ? '' : texts.type;
 
   const entry = buildEntry({
     id: '',

@@ -6,6 +6,8 @@ import type { Vehicle } from '@/domain/vehicle';
 export interface Row {
   line: number;
   cells: string[];
+  /** For one of several entries that a line holds. */
+  texts?: Refinement;
 }
 
 export interface Sheet {
@@ -98,6 +100,8 @@ export interface Part {
   zeroIsNoPrice?: boolean;
   /** Our own export: nothing is worked out or tidied. */
   isExact?: boolean;
+  /** A spreadsheet keeps 80% as 0.8. */
+  mayHoldFractions?: boolean;
   /** The headers said too little, so the values chose some columns. */
   isInferred?: boolean;
 }

@@ -61,6 +61,7 @@ export function withHeaderUnits(part: Part): Part {
   return {
     ...part,
     ...units,
+    mayHoldFractions: true,
     refine: isOwnUnit ? (cell) => ({ unit: cell('unit') || unit }) : undefined,
   };
 }

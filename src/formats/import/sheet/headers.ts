@@ -37,6 +37,10 @@ const HEADERS: [Role, RegExp][] = [
   ['unit', /^(unit|units|einheit|volume unit|fuel unit)$/],
   [
     'odometer',
+    /^(km|kilometer|tacho|odo|mileage)\S* \(?(neu|new|ende?)\b|^(new|end(ing)?) (odo|mileage|km)/,
+  ],
+  [
+    'odometer',
     /odo|(km|kilometer|tacho).?stand|tacho|(km|kilometer|miles|mileage).?(gesamt|total)|(gesamt|total).?(km|kilomet|mile)|compteur|kilometra|chilometr|przebieg|licznik|matarst|пробег/,
   ],
   ['trip', /trip|travel|driven|distan|strecke|gefahren|teil.?km|tages.?(km|kilo)/],
@@ -51,6 +55,7 @@ const HEADERS: [Role, RegExp][] = [
     ),
   ],
   ['fee', /^(fee|gebuhr)\b/],
+  ['total', /^(?!.*(\/|kwh|lit(re|er))).*(brutto|\bgross\b|in[ck]l\.? (mwst|vat))/],
   ['total', /^(?!.*(lit(re|er)|gallon|kwh|menge|volume)).*(total|gesamt|summe|сумма)/],
   [
     'quantity',

@@ -4,6 +4,7 @@ import { readWritten } from '../values/dates';
 import { roughValues } from '../values/numbers';
 import { readFlag } from '../values/words';
 import { headerName, isDerived } from './headers';
+import { costColumnsOf } from './sideBySide';
 
 const SAMPLE_ROWS = 300;
 const MOST_COLUMNS = 24;
@@ -49,6 +50,8 @@ export function settleColumns({ headers, rows }: Table, mapping: Mapping): boole
     if (!rows.some(({ cells }) => cells[mapping[role] ?? -1])) delete mapping[role];
   if (
     mapping.quantity === undefined &&
+    // Beside "Tax" and "Insurance", and with no total, "Fuel" is money too.
+    (mapping.total !== undefined || costColumnsOf({ headers, rows }).length < 2) &&
     positive(amountsOf(mapping.fuel)).length > sample.length / 2
   )
     move('fuel', 'quantity');

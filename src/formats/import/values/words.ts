@@ -77,7 +77,7 @@ const CATEGORY_WORDS: [Category, RegExp][] = [
   ['repair', /repa[ir]|ripar|spare part|ersatzteil|ремонт/],
   [
     'service',
-    /servi|serwis|wartung|inspe[ck]|maint|manuten|filter|\b(tuv|hu|mot)\b|hauptunter|supervisory|revision|pump|brake|brems|batter/,
+    /servi|serwis|wartung|werkstatt|inspe[ck]|maint|manuten|filter|\b(tuv|hu|mot)\b|hauptunter|supervisory|revision|pump|brake|brems|batter/,
   ],
   ['finance', /financ|finanz|leas|loan|kredit|^payment$|^rate$/],
   ['other', /^(expense|sonstig|misc)|fine|bussgeld|strafe|accessor|zubehor|tuning|\bfee\b|gebuhr/],
