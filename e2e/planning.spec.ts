@@ -32,11 +32,12 @@ test('a preset is predicted, falls due by distance, and sets the next when done'
   await app.press('Mark done');
   await expect(app.text('The next one: 16 Jan 2027, 9:00 · at 27,100 km.')).toBeVisible();
   await app.press('Log the cost');
-  await app.fill({ Amount: '129' });
+  await app.fill({ Odometer: '12400', Amount: '129' });
   await app.press('Save');
   await expect
     .poll(async () => (await app.rows('Entry')).at(-1))
     .toMatchObject({ type: 'oil', totalCost: 12_900 });
+  await expect.poll(async () => (await app.rows('Reminder')).at(-1).dueOdometerKm).toBe(27_400_000);
   await expect(page.getByTestId('badge')).toHaveCount(0);
 });
 

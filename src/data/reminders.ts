@@ -36,6 +36,28 @@ export async function completeReminder(
   return next;
 }
 
+/** The cost of a reminder that was done tells its reading better than the last fill did. */
+export async function countFromReading(
+  { db, now }: Store,
+  id: string,
+  odometer: number,
+): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    const next = await trx
+      .selectFrom('Reminder')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (next?.repeatKm && next.repeatFrom === 'done')
+      await saveRecords(
+        trx,
+        'Reminder',
+        [{ ...next, dueOdometerKm: odometer + next.repeatKm }],
+        now(),
+      );
+  });
+}
+
 export interface AlarmWording {
   channel: string;
   describe: (alarm: Alarm) => { title: string; body: string };

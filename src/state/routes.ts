@@ -24,6 +24,8 @@ export interface Routes {
         vehicleId?: string;
         type?: EntryType;
         note?: string;
+        /** The reminder that follows the one whose cost this is. */
+        nextReminderId?: string;
         preset?: 'replacedOdometer';
       }
     | undefined;

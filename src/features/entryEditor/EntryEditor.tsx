@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { discardDraft } from '@/data/drafts';
 import { readNeighbours, saveEntry } from '@/data/entries';
+import { countFromReading } from '@/data/reminders';
 import { type Entry, type EntryType, isFill, TIRE_SETS } from '@/domain/entry';
 import { warningsFor } from '@/domain/entryWarnings';
 import type { EntryContext, EntryForm } from '@/domain/forms/entryFields';
@@ -37,10 +38,11 @@ export interface Opened extends Pick<
 > {
   draft: EntryForm | undefined;
   isNew: boolean;
+  nextReminderId: string | undefined;
 }
 
 export function EntryEditor({ vehicle, opened }: { vehicle: Vehicle; opened: Opened }): ReactNode {
-  const { base, isNew } = opened;
+  const { base, isNew, nextReminderId } = opened;
   const texts = useTexts(entryTexts);
   const terms = useTexts(termTexts);
   const common = useTexts(commonTexts);
@@ -85,7 +87,13 @@ export function EntryEditor({ vehicle, opened }: { vehicle: Vehicle; opened: Ope
     parse: (values) => parseEntryForm(values, context),
     async save({ entry, receipts }) {
       if (!(await acceptsWarnings(entry))) return false;
-      await draft.closeWith(() => write(() => saveEntry(store, entry, receipts)));
+      await draft.closeWith(() =>
+        write(async () => {
+          await saveEntry(store, entry, receipts);
+          if (nextReminderId && entry.odometerKm)
+            await countFromReading(store, nextReminderId, entry.odometerKm);
+        }),
+      );
       return true;
     },
   });

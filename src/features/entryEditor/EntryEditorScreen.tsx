@@ -52,6 +52,7 @@ async function open(
     receipts: receipts.map(({ id, filePath, mime }) => ({ id, filePath, mime })),
     draft: draft?.form,
     isNew: !stored,
+    nextReminderId: params.nextReminderId,
     lastReading: previous?.odometerKm ?? null,
   };
 }

@@ -35,6 +35,7 @@ export function ReminderRow({ due, vehicle }: { due: Due; vehicle: Vehicle }): R
     status === 'upcoming' ? isUnscheduled && texts.status.notScheduled : texts.status[status];
   const snoozed =
     status === 'snoozed' && texts.until(format.date(localTimeAt(reminder.snoozedUntil ?? 0)));
+  const when = status === 'done' ? texts.wasDue(whenOf(due, format)) : whenOf(due, format);
   const complete = async (): Promise<void> => {
     const entry = await markDone(reminder);
     if (entry) navigation.navigate('EntryEditor', entry);
@@ -45,9 +46,7 @@ export function ReminderRow({ due, vehicle }: { due: Due; vehicle: Vehicle }): R
         glyph={status === 'done' ? Check : GLYPHS[reminder.kind]}
         color={status === 'due' ? 'warning' : status === 'done' ? 'muted' : undefined}
         title={isOtherVehicle ? `${reminder.title} · ${vehicle.name}` : reminder.title}
-        detail={[[label, snoozed].filter(Boolean).join(' '), whenOf(due, format)]
-          .filter(Boolean)
-          .join(' · ')}
+        detail={[[label, snoozed].filter(Boolean).join(' '), when].filter(Boolean).join(' · ')}
         onPress={() => navigation.navigate('ReminderEditor', { reminderId: reminder.id })}
       />
       {(status === 'due' || status === 'soon') && (

@@ -47,7 +47,12 @@ export function useReminderActions(vehicle: Vehicle): Actions {
         dismiss: texts.notNow,
       });
       return logsCost
-        ? { type: COST_TYPE[reminder.kind], note: reminder.title, vehicleId: vehicle.id }
+        ? {
+            type: COST_TYPE[reminder.kind],
+            note: reminder.title,
+            vehicleId: vehicle.id,
+            ...(next && { nextReminderId: next.id }),
+          }
         : undefined;
     },
     async snooze(reminder) {
