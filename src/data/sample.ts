@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { RECORD_TABLES, type Snapshot } from '@/domain/records';
 import { SAMPLE } from '@/domain/sample';
 import type { Db } from './database';
@@ -20,14 +21,17 @@ export async function addSample({ db }: Store, rows: Snapshot): Promise<void> {
   });
 }
 
-/** The entries that the owner has added to the example vehicles. */
-export async function countOwnEntriesInSample(db: Db): Promise<number> {
-  const own = db
-    .selectFrom('Entry')
-    .where('vehicleId', 'like', OF_SAMPLE)
-    .where('id', 'not like', OF_SAMPLE);
-  return (await own.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow())
-    .count;
+/** Whether the owner has changed the example or added to it. Its own rows have no time stamp. */
+export async function isSampleChanged(db: Db): Promise<boolean> {
+  const ofVehicles = ['Entry', 'VehiclePhoto', 'Reminder', 'RecurringCost'].map(
+    (table) => sql`select vehicleId, updatedAt from ${sql.id(table)}`,
+  );
+  const { rows } = await sql`
+    select 1 from (
+      select id, updatedAt from Vehicle union all select id, updatedAt from Tariff
+      union all ${sql.join(ofVehicles, sql` union all `)})
+    where id like ${OF_SAMPLE} and updatedAt > 0 limit 1`.execute(db);
+  return rows.length > 0;
 }
 
 /** It leaves no tombstones, so nothing of it reaches a backup. */

@@ -2,8 +2,7 @@ const en = {
   lookAround: 'Look around with example data',
   isSample: 'This is example data.',
   remove: 'Remove the example',
-  ownEntries: (entries: string): string =>
-    `You have added ${entries} to the example vehicles. They go too.`,
+  isChanged: 'What you have changed in the example or added to it goes too.',
   names: {
     diesel: 'Example diesel',
     electric: 'Example electric',
@@ -18,8 +17,7 @@ const de: typeof en = {
   lookAround: 'Mit Beispieldaten umsehen',
   isSample: 'Das sind Beispieldaten.',
   remove: 'Beispiel entfernen',
-  ownEntries: (entries) =>
-    `Du hast den Beispielfahrzeugen ${entries} hinzugefügt. Auch diese werden gelöscht.`,
+  isChanged: 'Was du im Beispiel geändert oder hinzugefügt hast, wird mit gelöscht.',
   names: {
     diesel: 'Beispiel Diesel',
     electric: 'Beispiel Elektro',
