@@ -16,7 +16,7 @@ export interface TimelineFilter {
 const SHOWN = [
   'id', 'type', 'dateTime', 'utcOffset', 'odometerKm', 'quantity', 'quantityEstimated', 'unit',
   'totalCost', 'fuelType', 'fullFill', 'monthlyTotal', 'tireSet', 'foreignCurrency', 'foreignTotal',
-  'place', 'note',
+  'missedPrevious', 'replacedOdometerKm', 'place', 'note',
 ] as const;
 
 export type TimelineEntry = Pick<Entry, (typeof SHOWN)[number]>;

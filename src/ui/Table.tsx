@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { radius, space } from '@/theme/metrics';
 import { Box } from './elements';
@@ -16,17 +16,25 @@ interface Props {
 }
 
 const LEAST_COLUMN = 104;
+/** The edge cuts through a column's figures, to show that more follow. */
+const CUT_AT = 0.75;
 
 /** Figures side by side. It scrolls sideways where the columns do not fit. */
 export function Table({ label, head, rows, narrow }: Props): ReactNode {
   const colors = useColors();
-  const minWidth = head.length * LEAST_COLUMN * (narrow ? 0.75 : 1) * useTextScale();
+  const least = LEAST_COLUMN * (narrow ? 0.75 : 1) * useTextScale();
+  const [minWidth, setMinWidth] = useState<number | null>(null);
+  const fit = (room: number): void => {
+    const inView = Math.max(1, Math.round(room / least - CUT_AT)) + CUT_AT;
+    setMinWidth(room > 0 && room < head.length * least ? (head.length * room) / inView : null);
+  };
   return (
     <ScrollView
       horizontal
       tabIndex={0}
+      onLayout={({ nativeEvent }) => fit(nativeEvent.layout.width)}
       style={[styles.frame, { backgroundColor: colors.surface }]}
-      contentContainerStyle={{ width: '100%', minWidth }}
+      contentContainerStyle={{ width: '100%', minWidth: minWidth ?? head.length * least }}
     >
       <Box role="table" aria-label={label} style={styles.table}>
         {[head, ...rows].map((cells, row) => (

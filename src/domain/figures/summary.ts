@@ -18,8 +18,9 @@ export interface EnergySummary {
   costPerKm: number | null;
   /** Cents. Null if no fill has a price. */
   cost: number | null;
-  quantity: number;
+  /** Grams, and the quantity that has a factor. */
   co2: number;
+  co2Quantity: number;
 }
 
 export interface Summary {
@@ -84,11 +85,12 @@ export function summarise(
   let hasFactor = false;
   const energies = analysis.energies.map((part): EnergySummary => {
     const fills = within(part.fills, range);
-    let co2 = 0;
+    let [co2, co2Quantity] = [0, 0];
     for (const fill of fills) {
       const grams = emissionOf(fill.entry, factors);
       if (grams === null) missingFactor.push(fill);
-      else hasFactor = true;
+      else co2Quantity += fill.entry.quantity ?? 0;
+      hasFactor ||= grams !== null;
       co2 += grams ?? 0;
     }
     const consumption = consumptionOf(part, range);
@@ -103,8 +105,8 @@ export function summarise(
       estimate: consumption ? null : estimateOf(analysis, part, range),
       costPerKm: perKm(sum('cost'), sum('distance')),
       cost: fills.length === 0 || fills.some(hasPrice) ? costOf(fills) : null,
-      quantity: quantityOf(fills),
       co2,
+      co2Quantity,
     };
   });
 

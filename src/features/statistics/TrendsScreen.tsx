@@ -107,7 +107,7 @@ function Trends({ analysis, format, range }: Figures & ChosenRange): ReactNode {
         </Text>
         <TrendLine
           label={shown.name}
-          periods={firstMonths.map((month) => periodLabel(month, kind, format))}
+          periods={firstMonths.map((month) => periodLabel(month, kind, format).replace('\n', ' '))}
           values={shown.values.map((value) => value && shown.plotted(value))}
           formatValue={(value) => format.number(value, 2)}
           startsAtZero={shown.of === 'distance'}

@@ -107,12 +107,12 @@ function Working(props: Figures & { figure: FigureName; range: TimeRange }): Rea
         <>
           <Section note={texts.co2Rule}>
             <Group>
-              {energies.map(({ energy, quantity, co2 }) => (
+              {energies.map(({ energy, co2, co2Quantity }) => (
                 <ListRow
                   key={energy}
                   title={terms.energy[energy]}
-                  detail={format.quantity(quantity, unitOf(energy))}
-                  value={format.co2(co2)}
+                  detail={co2Quantity > 0 ? format.quantity(co2Quantity, unitOf(energy)) : null}
+                  value={co2Quantity > 0 ? format.co2(co2) : '–'}
                 />
               ))}
             </Group>

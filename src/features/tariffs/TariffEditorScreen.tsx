@@ -77,6 +77,11 @@ function TariffEditor({ stored }: { stored: Tariff | undefined }): ReactNode {
     form.finish();
   };
 
+  const isSolar = form.values.kind === 'solar';
+  const suggestions: [string, number][] = isSolar
+    ? [[texts.ownPower, 0]]
+    : SUGGESTED_GRID_FACTORS.map(([grid, grams]) => [texts.grids[grid], grams]);
+
   return (
     <FormScreen title={stored ? texts.edit : texts.add} form={form}>
       <Segmented
@@ -92,18 +97,18 @@ function TariffEditor({ stored }: { stored: Tariff | undefined }): ReactNode {
       <Field
         label={texts.price}
         unit={`${format.currencySymbol()}/kWh`}
-        hint={form.values.kind === 'solar' ? texts.solarHint : null}
+        hint={isSolar ? texts.solarHint : null}
         {...form.bind('price')}
       />
       <PriceChanges form={form} />
       <Field label={texts.fee} unit={format.currencySymbol()} {...form.bind('fee')} />
-      <Section note={texts.gridSource}>
+      <Section note={isSolar ? undefined : texts.gridSource}>
         <Field label={texts.factor} unit="g/kWh" {...form.bind('factor')} />
         <ChipWrap>
-          {SUGGESTED_GRID_FACTORS.map(([grid, grams]) => (
+          {suggestions.map(([name, grams]) => (
             <Chip
-              key={grid}
-              label={`${texts.grids[grid]} ${grams}`}
+              key={name}
+              label={`${name} ${grams}`}
               onPress={() => form.change({ factor: String(grams) })}
             />
           ))}

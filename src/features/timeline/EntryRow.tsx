@@ -44,6 +44,8 @@ export const EntryRow = memo(function EntryRow({
     entry.fuelType === 'adblue' ? terms.energy.adblue : terms.entryType[type],
     unit && quantity !== null && format.quantity(quantity, unit),
     type === 'fuel' && !entry.fullFill && texts.partial,
+    entry.missedPrevious && texts.afterGap,
+    entry.replacedOdometerKm !== null && texts.replaced,
     entry.quantityEstimated && texts.estimated,
     entry.monthlyTotal && texts.wholeMonth,
     entry.tireSet && terms.tireSet[entry.tireSet],

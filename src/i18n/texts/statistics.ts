@@ -31,7 +31,7 @@ const en = {
   yearEarlier: (change: string, figure: string): string =>
     `${change} on a year earlier (${figure})`,
   noYearEarlier: 'Nothing to compare a year earlier',
-  spreadBills: 'Spread bills over their months',
+  spreadBills: 'Spread bills over their months in the chart',
   trueCost: 'True cost, with depreciation',
   perMonth: 'Per month',
   aMonth: (cost: string): string => `${cost} a month`,
@@ -94,7 +94,7 @@ const de: typeof en = {
   againstLastYear: 'Mit dem Vorjahr vergleichen',
   yearEarlier: (change, figure) => `${change} zum Vorjahr (${figure})`,
   noYearEarlier: 'Kein Vergleichswert im Vorjahr',
-  spreadBills: 'Rechnungen auf ihre Monate verteilen',
+  spreadBills: 'Rechnungen im Diagramm auf ihre Monate verteilen',
   trueCost: 'Vollkosten, mit Wertverlust',
   perMonth: 'Pro Monat',
   aMonth: (cost) => `${cost} im Monat`,

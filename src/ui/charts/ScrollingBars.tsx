@@ -8,6 +8,7 @@ import { Text } from '../Text';
 import { useColors, useIsWide } from '../theme';
 import { Touchable } from '../Touchable';
 import { type Stack, StackedBars } from './StackedBars';
+import { letPageScroll } from './wheel';
 
 const BAR_WIDTH = 52;
 const HEIGHT = 150;
@@ -53,7 +54,7 @@ export function ScrollingBars({
   }, [stacks]);
 
   return (
-    <View style={styles.columns}>
+    <View ref={letPageScroll} style={styles.columns}>
       <View aria-hidden style={styles.axis}>
         {axis.levels.map((cents) => (
           <Text
