@@ -180,6 +180,7 @@ async function inspect(): Promise<object> {
     format: plan?.source.id,
     imported: plan && entryCountOf(plan),
     skipped: plan?.skipped,
+    ...(Boolean(plan?.unreadColumns.length) && { unreadColumns: plan?.unreadColumns }),
     ...(main
       ? figuresOf(main, main.own)
       : {

@@ -373,6 +373,67 @@ test.each<[string, string[], string[]]>([
     ],
     ['petrol 1000 35 63 F', 'petrol 2000 35 63 FM'],
   ],
+  [
+    'another cost beside the fill’s',
+    ['Datum;Liter;Betrag;Wäsche', '1.3.26;40;72;8'],
+    ['petrol - 40 72 F', 'wash - - 8'],
+  ],
+  [
+    'only costs',
+    ['Date,Gas,Parking/Tolls,Car Payment', '2026-03-01,134.80,20,350'],
+    ['petrol - - 134.8 F', 'parking - - 20', 'finance - - 350'],
+  ],
+  [
+    'the parts of one invoice',
+    ['Date,Service,Parts,Labor,Tax,Total', '2026-03-01,Brakes,80,100,14,194'],
+    ['service - - 194'],
+  ],
+  [
+    'two fuels',
+    ['Datum;LPG Liter;LPG €;Benzin Liter;Benzin €', '1.3.26;38;39;20;35'],
+    ['lpg - 38 39 F', 'petrol - 20 35 F'],
+  ],
+  [
+    'the fuel as its quantity’s header',
+    ['Datum;Diesel;Betrag', '1.3.26;40;66'],
+    ['diesel - 40 66 F'],
+  ],
+  [
+    'a price that names its unit',
+    ['Datum;kWh-Preis;kWh;Kosten', '1.3.26;0,3;40;12'],
+    ['charge - 40 12'],
+  ],
+  [
+    'a meter and a running total',
+    [
+      'Datum;Zählerstand;Verbrauch kWh;Betrag;Gesamt',
+      '1.3.26;1240;40;12;12',
+      '2.3.26;1270;30;9;21',
+      '3.3.26;1290;20;6;27',
+    ],
+    ['charge - 40 12', 'charge - 30 9', 'charge - 20 6'],
+  ],
+  [
+    'negative amounts and a dated subtotal',
+    [
+      'Datum;km-Stand;Liter;Betrag',
+      '1.3.26;1000;40;-72',
+      '9.3.26;1500;35;-63',
+      '31.3.26;;75;-135',
+      '2.4.26;2000;30;-54',
+    ],
+    ['petrol 1000 40 72 F', 'petrol 1500 35 63 F', 'petrol 2000 30 54 F'],
+  ],
+  [
+    'type words that hold another',
+    [
+      'Datum;Art;kWh;Kosten',
+      '1.3.26;Parkhaus;8;4',
+      '2.3.26;Ladekabel;;199',
+      '3.3.26;Congestion charge;;15',
+    ],
+    ['charge - 8 4', 'other - - 199', 'toll - - 15'],
+  ],
 ])('a sheet with %s', async (_, sheet, expected) => {
   const { lines } = await importFile(sheet.join('\n'));
   expect(lines.map((line) => line.slice('2026-03-01 '.length))).toEqual(expected);
@@ -397,4 +458,25 @@ test('a nameless file goes to the vehicle that fits, not to one that an import n
     await openTestStore({ Vehicle }),
   );
   expect(entries).toMatchObject([{ vehicleId: 'zoe' }]);
+});
+
+test('numbers that are no costs are left out, and their columns are named', async () => {
+  const { entries, unreadColumns } = await importFile(
+    'Date,Oil (l),Gallons Filled,Fuel Cost,Next Oil Change,Tire PSI,MPG\n2026-03-01,1,10,35,55000,32,30',
+  );
+  expect(entries).toMatchObject([{ quantity: 37_854, totalCost: 3500, fullFill: true }]);
+  expect(unreadColumns).toEqual(['Oil (l)', 'Next Oil Change', 'Tire PSI']);
+});
+
+test.each([
+  ['Golf', 'Polo', ['Golf', 'Polo']],
+  ['Benzin', 'LPG', ['Vehicle']],
+])('the sheets %s and %s, over the same time, give %j', async (one, other, names) => {
+  const log = (km: number) => [
+    ['Datum', 'km-Stand', 'Liter'],
+    [new Date('2026-03-01'), km, 40],
+    [new Date('2026-03-20'), km + 500, 30],
+  ];
+  const { vehicles } = await importFile(workbook({ [one]: log(1000), [other]: log(90_000) }));
+  expect(vehicles.map(({ name }) => name)).toEqual(names);
 });

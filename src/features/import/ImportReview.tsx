@@ -97,6 +97,9 @@ export function ImportReview({
       {file.unusedSheets.length > 0 && (
         <Banner tone="warning" message={texts.unusedSheets(file.unusedSheets.join(', '))} />
       )}
+      {plan.unreadColumns.length > 0 && (
+        <Banner tone="warning" message={texts.unreadColumns(plan.unreadColumns.join(', '))} />
+      )}
       {plan.currency !== usual.locale.currency && (
         <Banner message={texts.newCurrency(plan.currency)} />
       )}

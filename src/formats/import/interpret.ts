@@ -13,8 +13,8 @@ import { markGaps } from './lostFills';
 import type { ImportFile } from './readFile';
 import { type ReadPart, readPart, type ReadRow } from './readPart';
 import { distanceUnitOf, quantityUnitOf, type RowEntry, rowEntry } from './rowEntry';
-import { handKept, withHeaderUnits } from './sheet/handKept';
-import { unfoldColumns } from './sheet/sideBySide';
+import { handKept, readHandKept } from './sheet/handKept';
+import { splitBySheet } from './sheet/vehicleSheets';
 import type { Mapping, SkipReason } from './source';
 import type { DateOrder } from './values/dates';
 
@@ -74,6 +74,8 @@ export interface Interpretation {
   volumeUnit: VolumeUnit;
   rows: FileEntry[];
   skipped: Skipped[];
+  /** The headers of columns whose numbers are left out. */
+  unreadColumns: string[];
 }
 
 async function unitQuestions(
@@ -188,11 +190,7 @@ export async function interpret(
   for (const [index, original] of file.parts.entries()) {
     const part = { ...original, columns: answers.mappings?.[index] ?? original.columns };
     const own = stage(pace, index / file.parts.length / 2, (index + 1) / file.parts.length / 2);
-    const table =
-      original.source === handKept
-        ? await unfoldColumns(withHeaderUnits(part), stage(own, 0, 0))
-        : part;
-    parts.push(await readPart(table, usual, own));
+    parts.push(await (original.source === handKept ? readHandKept : readPart)(part, usual, own));
   }
   // One table of a file settles the order for the others.
   const settled = parts.find(({ dateOrders }) => dateOrders.length === 1)?.dateOrders[0];
@@ -216,7 +214,7 @@ export async function interpret(
     usual.volumeUnit;
 
   const rows: FileEntry[] = [];
-  const trips = new Map<string, FileEntry[]>();
+  const withTrips: FileEntry[] = [];
   const skipped: Skipped[] = [];
   for (const [index, { part, dateOrders, countsTrips, namesFills, ...read }] of parts.entries()) {
     const { sheet: name, source } = file.parts[index] ?? { sheet: '', source: handKept };
@@ -246,15 +244,15 @@ export async function interpret(
         importKey: importKeyOf(result.entry),
       });
       rows.push(Object.assign(result, sheet));
-      if (countsTrips)
-        trips
-          .set(result.vehicle, trips.get(result.vehicle) ?? [])
-          .get(result.vehicle)
-          ?.push(result);
+      if (countsTrips) withTrips.push(result);
     });
     markGaps(rows.slice(firstRow), lost);
     for (const { line, reason } of lost) skipped.push({ line, reason, ...sheet });
   }
+  if (file.source === handKept) splitBySheet(rows);
+  const trips = new Map<string, FileEntry[]>();
+  for (const row of withTrips)
+    if (!trips.get(row.vehicle)?.push(row)) trips.set(row.vehicle, [row]);
   for (const own of trips.values()) {
     const answered = trips.size === 1 ? answers.latestReading : undefined;
     const latest = countBack(own, answered && storeDistance(answered, distanceUnit));
@@ -282,5 +280,13 @@ export async function interpret(
     volumeUnit,
     rows,
     skipped,
+    unreadColumns: [
+      ...new Set(
+        parts.flatMap(
+          ({ part }) =>
+            part.unread?.flatMap((column) => part.headers[column]?.slice(0, 60) || []) ?? [],
+        ),
+      ),
+    ],
   };
 }

@@ -7,10 +7,14 @@ type LostRow = ReadPart['skipped'][number];
 
 const UNREADABLE: SkipReason[] = ['date', 'number', 'flag', 'unit', 'limit', 'extraCells'];
 
-/** A sum has a quantity too, but no day. */
+/** A sum has a quantity too, but neither a day nor a reading. */
 function wasFill({ reason, texts }: LostRow): boolean {
   const hasDay = reason !== 'date' || /\d\D+\d+\D+\d/.test(texts.date ?? '') || 'day' in texts;
-  return UNREADABLE.includes(reason) && hasDay && /[1-9]/.test(texts.quantity ?? '');
+  return (
+    UNREADABLE.includes(reason) &&
+    (hasDay || Boolean(texts.odometer)) &&
+    /[1-9a-z?]/i.test(texts.quantity ?? '')
+  );
 }
 
 /** Marks the fill after one that could not be read, whose span would otherwise lack its fuel. */

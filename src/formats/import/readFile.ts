@@ -49,7 +49,7 @@ export async function readImportFile(bytes: Uint8Array, pace: Pace): Promise<Imp
     const before = file.parts.length;
     for (const source of SOURCES) {
       await pace(1);
-      const content = source.read(rows);
+      const content = source.read(rows, sheet);
       if (!content) continue;
       const isLog = ({ columns }: Part): boolean =>
         source !== handKept ||

@@ -25,7 +25,6 @@ const DECIMALS = [
   'coversMonths',
   'utcOffset',
 ] as const;
-const PERCENTS = [['socStart', 'socEnd'], ['solarShare']] as const;
 const NUMBERS = [...DISTANCES, ...MONEY, ...DECIMALS];
 export type NumberRole = (typeof NUMBERS)[number];
 
@@ -131,17 +130,6 @@ function priceScaleOf(rows: ReadRow[], part: Part, currency: string): Exact {
   return fraction(1, (Number.isNaN(ratio) ? saysPence : Math.abs(ratio / 100 - 1) < 0.1) ? 100 : 1);
 }
 
-/** Columns that never pass 1 and show no percent sign hold fractions. */
-function toPercent(rows: ReadRow[], roles: readonly NumberRole[]): void {
-  const isPercent = ({ texts, numbers }: ReadRow): boolean =>
-    roles.some(
-      (role) => approximate(numbers[role] ?? fraction(0)) > 1 || texts[role]?.includes('%'),
-    );
-  if (rows.some(isPercent)) return;
-  for (const { numbers } of rows)
-    for (const role of roles) numbers[role] &&= times(numbers[role], fraction(100));
-}
-
 export async function readPart(
   part: Part,
   context: { now: number; currency: string },
@@ -184,9 +172,6 @@ export async function readPart(
   const scale = part.isExact ? fraction(1) : priceScaleOf(rows, part, context.currency);
   if (scale.numerator !== scale.denominator)
     for (const { numbers } of rows) numbers.unitPrice &&= times(numbers.unitPrice, scale);
-  if (part.mayHoldFractions)
-    for (const roles of PERCENTS)
-      if (roles.some((role) => role in part.columns)) toPercent(rows, roles);
   const count = (role: NumberRole): number =>
     rows.filter(({ numbers }) => numbers[role]?.numerator).length;
   const dated = rows

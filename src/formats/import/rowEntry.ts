@@ -100,6 +100,8 @@ function typeOf({ texts, numbers }: ReadRow, { holds }: Part, isPower: boolean):
   const type = named === 'purchase' || named === 'sale' || named === 'refund' ? 'other' : named;
   if (holds) return type && !isFill(type) ? type : holds;
   if (type === 'fuel' && texts.type !== 'fuel' && numbers.quantity) return fill;
+  // Beside kWh, "Parkhaus" says where the charge was.
+  if (isPower && texts.unit && numbers.quantity?.numerator) return fill;
   if (type) return type;
   if (numbers.quantity?.numerator || numbers.unitPrice?.numerator) return fill;
   if (!numbers.total) return 'reading';
@@ -136,11 +138,12 @@ export function rowEntry(row: ReadRow, part: Part, defaults: Defaults): RowEntry
         ? 'usgal'
         : defaults.volumeUnit
       : (told ?? (defaults.isElectric && !texts.fuel ? 'kWh' : defaults.volumeUnit));
-  const hasFillColumns = !part.holds && !('type' in part.columns) && 'quantity' in part.columns;
+  const hasFillColumns =
+    !part.holds && !('type' in part.columns) && !texts.type && 'quantity' in part.columns;
   let type = typeOf(row, part, unit === 'kWh');
   const hasOwnName = defaults.namesFills && !part.holds && isUnknownType(texts.type);
   // "Wipers, 2" counts pieces, while "V-Power, 41.3" is a fill.
-  if (hasOwnName && numbers.quantity) {
+  if (hasOwnName && numbers.quantity && told !== 'kWh') {
     const count = approximate(numbers.quantity);
     if (Number.isInteger(count) && count <= MOST_PIECES) type = 'other';
   }

@@ -100,8 +100,10 @@ export interface Part {
   zeroIsNoPrice?: boolean;
   /** Our own export: nothing is worked out or tidied. */
   isExact?: boolean;
-  /** A spreadsheet keeps 80% as 0.8. */
-  mayHoldFractions?: boolean;
+  /** Columns that only restate others. */
+  workedOut?: number[];
+  /** Columns of a hand-kept sheet whose numbers are left out. */
+  unread?: number[];
   /** The headers said too little, so the values chose some columns. */
   isInferred?: boolean;
 }
@@ -122,7 +124,7 @@ export interface Source {
   id: string;
   name: string;
   /** Null if the rows are not this source's. */
-  read: (rows: Row[]) => Content | null;
+  read: (rows: Row[], sheetName: string) => Content | null;
 }
 
 export type Table = Pick<Part, 'headers' | 'rows'>;

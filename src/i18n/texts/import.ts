@@ -40,6 +40,7 @@ const en = {
   newCurrency: (currency: string): string =>
     `The log’s currency becomes ${currency}, as in the file.`,
   unusedSheets: (names: string): string => `These hold no log and are left out: ${names}`,
+  unreadColumns: (names: string): string => `The numbers in these columns are left out: ${names}`,
   into: 'Import into',
   newVehicle: (name: string): string => `New: ${name}`,
   leaveOut: 'Leave out',
@@ -126,6 +127,7 @@ const de: typeof en = {
   rate: (currency) => `Kurs: 1 ${currency} sind`,
   newCurrency: (currency) => `Die Währung wird auf ${currency} gestellt, wie in der Datei.`,
   unusedSheets: (names) => `Ohne Einträge und daher ausgelassen: ${names}`,
+  unreadColumns: (names) => `Die Zahlen dieser Spalten werden nicht übernommen: ${names}`,
   into: 'Importieren in',
   newVehicle: (name) => `Neu: ${name}`,
   leaveOut: 'Auslassen',

@@ -1,9 +1,15 @@
-import type { Part, Row, Source } from '../source';
+import { EXPENSE_TYPES } from '@/domain/entry';
+import { stage } from '@/domain/pacer';
+import { readPart } from '../readPart';
+import type { Part, Refinement, Row, Source } from '../source';
 import { readWritten } from '../values/dates';
 import { splitNumber } from '../values/numbers';
-import { readQuantityUnit, unitsNamedIn } from '../values/words';
+import { readCategory, readFuel, readQuantityUnit, unitsNamedIn } from '../values/words';
+import { withoutHabits } from './habits';
 import { headerName, mapHeaders } from './headers';
 import { settleColumns } from './inference';
+import { unfoldColumns } from './sideBySide';
+import { mapOwnColumns } from './workedOut';
 
 const HEADER_WITHIN = 30;
 
@@ -32,7 +38,7 @@ function headerIndex(rows: Row[]): number {
 export const handKept: Source = {
   id: 'sheet',
   name: '',
-  read(all) {
+  read(all, sheetName) {
     const index = headerIndex(all);
     const start = index < 0 ? all.slice(0, HEADER_WITHIN).findIndex(isData) : index + 1;
     const rows = all.slice(start);
@@ -43,25 +49,47 @@ export const handKept: Source = {
       .sort((a, b) => a - b);
     const headers =
       all[index]?.cells ?? Array.from({ length: widths[widths.length >> 1] ?? 0 }, () => '');
-    const columns = mapHeaders(headers);
-    const isInferred = settleColumns({ headers, rows }, columns);
-    return { parts: [{ headers, rows, columns, isInferred }] };
+    const part = { headers, rows, ...mapOwnColumns({ headers, rows }) };
+    const isInferred = settleColumns(part);
+    const named = part.columns.quantity === undefined && readCategory(sheetName);
+    return {
+      parts: [
+        {
+          ...part,
+          isInferred,
+          holds: EXPENSE_TYPES.find((type) => type === named && type !== 'other'),
+        },
+      ],
+    };
   },
 };
 
-/** What the headers of the chosen columns say about units. */
-export function withHeaderUnits(part: Part): Part {
+/** What the headers of the chosen columns say about units and fuel. */
+function withHeaderUnits(part: Part): Part {
   const name = (column = -1): string => headerName(part.headers[column] ?? '');
-  const { odometer, trip, quantity, unitPrice } = part.columns;
+  const { odometer, trip, quantity, unitPrice, total } = part.columns;
   const amounts = `${name(quantity)} ${name(unitPrice)}`;
   const unit = readQuantityUnit(name(quantity)) ?? readQuantityUnit(name(unitPrice));
 
   const units = unitsNamedIn(`${name(odometer)} ${name(trip)}`, unit ?? amounts);
   const isOwnUnit = (unit === 'kWh' || unit === 'kg') && !/\bl\b|lit/.test(name(quantity));
+  const fuel = readFuel(`${name(quantity)} ${name(total)}`);
+  const isGerman = /stoff|sorte/.test(name(part.columns.fuel));
   return {
     ...part,
     ...units,
-    mayHoldFractions: true,
-    refine: isOwnUnit ? (cell) => ({ unit: cell('unit') || unit }) : undefined,
+    refine(cell) {
+      const texts: Refinement = isOwnUnit ? { unit: cell('unit') || unit } : {};
+      const words = cell('note') || cell('title') || cell('type');
+      if (fuel && fuel !== 'electricity' && !isOwnUnit && !cell('fuel')) texts.fuel = fuel;
+      if (isGerman && /^gas$/i.test(cell('fuel'))) texts.fuel = 'lpg';
+      if (/^ad ?blue/i.test(words)) texts.fuel = 'adblue';
+      return texts;
+    },
   };
 }
+
+export const readHandKept: typeof readPart = async (part, context, pace) => {
+  const unfolded = await unfoldColumns(withHeaderUnits(part), stage(pace, 0, 0));
+  return withoutHabits(await readPart(unfolded, context, pace));
+};

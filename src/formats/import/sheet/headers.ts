@@ -6,7 +6,7 @@ const PRICE =
 const PER_UNIT = '\\W*(/|per|pro|je|par|por|al|za) ?(l|gal|kwh|kg|unit|einheit|л)';
 /** Figures that a sheet works out from its other columns. */
 const DERIVED =
-  /100 ?km|mpg|km ?\/ ?l|(\/|per |pro |je )(km|mile|mi\b|day|tag)|verbrauch|consumption|econom|efficien|average|schnitt|kumul|cumul|running|date.?added|^(lat|long)|driver|fahrer|^(nr|no|id|#)\.?$/;
+  /100 ?km|mpg|km ?\/ ?l|(\/|per |pro |je )(km|mile|mi\b|day|tag)|verbrauch(?!\W*(in )?(kwh|liter)\W*$)|consumption|econom|efficien|average|schnitt|kumul|cumul|running|date.?added|^(lat|long)|driver|fahrer|^(nr|no|id|#)\.?$/;
 
 /** Tried in this order. A column takes one role, and a role one column. */
 const HEADERS: [Role, RegExp][] = [
@@ -28,17 +28,13 @@ const HEADERS: [Role, RegExp][] = [
     'socEnd',
     /(soc|battery|akku|ladestand|%).*(end|after|\bto\b|nachher|bis)|end.*(soc|batter|akku|%)/,
   ],
-  ['solarShare', /solar|sonne|\bpv\b/],
+  ['solarShare', /^(?!.*kwh).*(solar|sonne|\bpv\b)/],
   ['missed', /missed|vergessen|verpasst|lucke/],
-  ['full', /full|voll|filled|plein|lleno|pieno|полн/],
+  ['full', /\bfull|isfull|voll(?!kasko|kosten)|^(tank )?filled|plein|lleno|pieno|полн/],
   ['partial', /partial|teil(tank|betank)/],
   ['currency', /^(currency|wahrung|waehrung|devise|moneda|valuta)$/],
   ['distanceUnit', /^(distance|odometer) unit$/],
   ['unit', /^(unit|units|einheit|volume unit|fuel unit)$/],
-  [
-    'odometer',
-    /^(km|kilometer|tacho|odo|mileage)\S* \(?(neu|new|ende?)\b|^(new|end(ing)?) (odo|mileage|km)/,
-  ],
   [
     'odometer',
     /odo|(km|kilometer|tacho).?stand|tacho|(km|kilometer|miles|mileage).?(gesamt|total)|(gesamt|total).?(km|kilomet|mile)|compteur|kilometra|chilometr|przebieg|licznik|matarst|пробег/,
@@ -51,7 +47,7 @@ const HEADERS: [Role, RegExp][] = [
   [
     'unitPrice',
     new RegExp(
-      `unit.?(price|cost)|einzelpreis|liter.?preis|^pp[lg]$|(fuel|gas|benzin|diesel|sprit|strom).?pr(ice|eis)|${PRICE}${PER_UNIT}`,
+      `unit.?(price|cost)|einzelpreis|(lit(er|re)|kwh).?(preis|price|rate|tarif)|^pr(eis|ice) (l|lit(er|re)|kwh|gal(lon)?)$|^pp[lg]$|(fuel|gas|benzin|diesel|sprit|strom).?pr(ice|eis)|${PRICE}${PER_UNIT}`,
     ),
   ],
   ['fee', /^(fee|gebuhr)\b/],
@@ -59,23 +55,27 @@ const HEADERS: [Role, RegExp][] = [
   ['total', /^(?!.*(lit(re|er)|gallon|kwh|menge|volume)).*(total|gesamt|summe|сумма)/],
   [
     'quantity',
-    /^(?!.*(\/|zahler|zaehler|\bmeter|anstecken|kapaz|capac)).*(quantit|qty|menge|lit(re|er|r)|gallon|\bgal\b|volume|kwh|\bkg\b|energ|getankt|cantidad|ilosc|fuel.?(amount|consumed|added)|\(l\)|объем|литр)|^l$/,
+    /^(?!.*(\/|zahler|zaehler|\bmeter|anstecken|kapaz|capac|\bol\b|motorol|\boil|\brest\b|level|davon|verlust|\bloss)).*(quantit|qty|menge|lit(re|er|r)|gallon|\bgal\b|volume|kwh|\bkg\b|energ|getankt|cantidad|ilosc|fuel.?(amount|consumed|added)|\(l\)|объем|литр)|^l$/,
   ],
   [
     'total',
     /^(?!.*\/).*(cost|kosten|betrag|amount|paid|spent|bezahlt|ausgabe|montant|importe|importo|bedrag|belopp|koszt|kwota|стоимость)|^(€|eur|euro|chf|\$|£)$/,
   ],
+  ['total', /^[^/]*(€|\beuro?|\bchf|\$|£)\)?$/],
   ['total', /^(?!.*\/).*(price|preis|prix|precio|prezzo|preco|prijs|pris|cena|цена)/],
   ['unitPrice', /price|preis|prix|precio|prezzo|prijs|cena|цена/],
   [
     'fuel',
-    /^(fuel|fuel.?(type|kind|grade)|grade|kraftstoff(art)?|sorte|spritsorte|treibstoff|carburant)$/,
+    /^(fuel|fuel.?(type|kind|grade)|grade|kraftstoff(art)?|sorte|spritsorte|treibstoff|carburant|benzin|diesel|petrol|super|lpg)$/,
   ],
   ['type', /^(type|typ|art|category|kategorie|kostenart|kind|(entry|expense|cost).?type)$/],
   ['vehicle', /^(vehicle|fahrzeug|car|auto|kfz)(.?name)?$/],
   ['place', /station|tankstelle|werkstatt|^(place|location|ort|where|wo)$/],
   ['note', /note|notiz|bemerkung|anmerkung|comment|kommentar|remar/],
-  ['title', /description|beschreibung|bezeichnung|^(title|titel|item|was|what|details?)$/],
+  [
+    'title',
+    /description|beschreibung|bezeichnung|^(title|titel|item|was|what|details?|service|arbeiten|work( done)?|posten)$/,
+  ],
 ];
 
 export function headerName(header: string): string {
@@ -84,6 +84,15 @@ export function headerName(header: string): string {
 
 export function isDerived(header: string): boolean {
   return DERIVED.test(headerName(header));
+}
+
+export function isSumName(header = ''): boolean {
+  return /total|gesamt|summe/.test(headerName(header));
+}
+
+/** What a header would mean by itself. */
+export function roleOf(header = ''): Role | undefined {
+  return Object.keys(mapHeaders([header]))[0] as Role | undefined;
 }
 
 export function mapHeaders(headers: readonly string[]): Mapping {

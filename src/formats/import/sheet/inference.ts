@@ -1,10 +1,10 @@
 import { median } from '@/domain/figures/median';
-import type { Mapping, Role, Table } from '../source';
+import type { Part, Role } from '../source';
 import { readWritten } from '../values/dates';
 import { roughValues } from '../values/numbers';
 import { readFlag } from '../values/words';
-import { headerName, isDerived } from './headers';
-import { costColumnsOf } from './sideBySide';
+import { costTypeOf } from './costHeaders';
+import { headerName, isDerived, isSumName } from './headers';
 
 const SAMPLE_ROWS = 300;
 const MOST_COLUMNS = 24;
@@ -26,7 +26,7 @@ function runsOneWay(values: number[]): boolean {
 }
 
 /** Lets the values settle what the headers leave open. It tells whether it had to choose columns. */
-export function settleColumns({ headers, rows }: Table, mapping: Mapping): boolean {
+export function settleColumns({ headers, rows, columns: mapping, workedOut }: Part): boolean {
   const sample = rows.slice(0, SAMPLE_ROWS);
   const textsOf = (column = -1): string[] => sample.map(({ cells }) => cells[column] ?? '');
   const amountsOf = (column?: number): number[] => roughValues(textsOf(column), 'decimals');
@@ -39,25 +39,35 @@ export function settleColumns({ headers, rows }: Table, mapping: Mapping): boole
     mapping[to] ??= mapping[from];
     delete mapping[from];
   };
+  const namesCosts =
+    new Set(headers.slice(0, MOST_COLUMNS).flatMap((header) => costTypeOf(header) ?? [])).size > 1;
   const free = (): number[] =>
     headers
       .slice(0, MOST_COLUMNS)
       .flatMap((header, column) =>
-        Object.values(mapping).includes(column) || isDerived(header) ? [] : column,
+        Object.values(mapping).includes(column) ||
+        workedOut?.includes(column) ||
+        isDerived(header) ||
+        (namesCosts && costTypeOf(header))
+          ? []
+          : column,
       );
 
   for (const role of ['full', 'partial'] as const)
     if (!rows.some(({ cells }) => cells[mapping[role] ?? -1])) delete mapping[role];
   if (
     mapping.quantity === undefined &&
-    // Beside "Tax" and "Insurance", and with no total, "Fuel" is money too.
-    (mapping.total !== undefined || costColumnsOf({ headers, rows }).length < 2) &&
+    // Beside "Tax" and "Insurance", and with no amount of its own, "Fuel" is money too.
+    (!namesCosts || (mapping.total !== undefined && !isSumName(headers[mapping.total]))) &&
     positive(amountsOf(mapping.fuel)).length > sample.length / 2
   )
     move('fuel', 'quantity');
   const known = Object.keys(mapping).length;
   const saysLittle =
-    mapping.quantity === undefined && mapping.total === undefined && mapping.odometer === undefined;
+    !namesCosts &&
+    mapping.quantity === undefined &&
+    mapping.total === undefined &&
+    mapping.odometer === undefined;
   if (mapping.date === undefined && mapping.year === undefined) {
     const dated = free().filter((column) => mostly(column, readWritten));
     const spelled = dated.find((column) =>
