@@ -5,7 +5,7 @@ import { regionalSettings } from '../settings';
 import { DAY } from '../time';
 import { DISTANCE_UNITS, economyIn, VOLUME_UNITS } from '../units';
 import type { EntryContext, EntryForm } from './entryFields';
-import { entryToForm, parseEntryForm } from './entryForm';
+import { changeAmount, entryToForm, parseEntryForm } from './entryForm';
 import { fieldText } from './fieldText';
 
 const units = regionalSettings('DE', 'EUR');
@@ -55,8 +55,21 @@ test.each<[Partial<EntryForm>, Partial<EntryForm>, object]>([
   ],
   [{ type: 'charge', quantity: '2', totalCost: '12' }, { quantity: '20' }, { totalCost: 1200 }],
   [{ type: 'charge', tariffId: 'home', quantity: '2' }, { quantity: '20' }, { totalCost: 600 }],
+  [
+    { quantity: '41.37', unitPrice: '17.94', foreignCurrency: 'SEK', rate: '0.0913' },
+    { quantity: '45' },
+    { foreignTotal: 80_730 },
+  ],
 ])('%j, corrected to %j, keeps what else was typed', (typed, correction, stored) => {
   expect(save(correction, { base: save(typed) })).toMatchObject(stored);
+});
+
+test('typing over a worked-out amount lets another follow, and a rebate keeps its price in view', () => {
+  const context = { ...usual, base: save({ quantity: '20', totalCost: '6' }) };
+  const typed = changeAmount(entryToForm(context), 'unitPrice', '0.35', context);
+  expect(save(typed, context)).toMatchObject({ unitPrice: 3500, totalCost: 700 });
+  const base = save({ quantity: '40', unitPrice: '1.8', totalCost: '70' });
+  expect(Number(entryToForm({ ...usual, base }).unitPrice)).toBe(1.8);
 });
 
 test('with pounds, 139.9 a litre is pence', () => {

@@ -74,12 +74,33 @@ export function entryToForm(context: EntryContext): EntryForm {
     const amounts = amountsOf(candidate, context);
     return amounts.totalCost === totalCost && amounts.quantity === base.quantity;
   };
-  return (
-    (left && [{ ...left, unitPrice: '' }, left].find(givesTheSame)) ?? {
-      ...form,
-      unitPrice: base.quantity ? '' : form.unitPrice,
-    }
+  // A foreign price comes back from the stored one only roughly.
+  const prices = (base.exchangeRate ? [1000, 100, 10, 1] : [1]).map((step) =>
+    write.unitPrice(Math.round((asTyped(base.unitPrice) ?? 0) / step) * step, unit),
   );
+  const shorter =
+    left && ['', ...prices].map((unitPrice) => ({ ...left, unitPrice })).find(givesTheSame);
+  if (shorter) return shorter;
+  const atItsPrice = amountsOf({ ...form, totalCost: '' }, context).totalCost ?? totalCost;
+  const agrees = Math.abs(atItsPrice - totalCost) <= 1 + Math.abs(totalCost) / 200;
+  return { ...form, unitPrice: base.quantity && agrees ? '' : form.unitPrice };
+}
+
+export type AmountName = 'quantity' | 'unitPrice' | 'totalCost';
+
+/** Typing over the amount that a stored entry worked out lets another one follow instead. */
+export function changeAmount(
+  form: EntryForm,
+  name: AmountName,
+  text: string,
+  { base }: EntryContext,
+): Partial<EntryForm> {
+  const typed = [form.quantity, form.unitPrice, form.totalCost].filter(Boolean).length;
+  const isThird = base.totalCost !== null && typed === 2 && !form[name];
+  return {
+    [name]: text,
+    ...(isThird && { [name === 'unitPrice' ? 'totalCost' : 'unitPrice']: '' }),
+  };
 }
 
 /** The typed reading, else the last one plus the typed trip. */

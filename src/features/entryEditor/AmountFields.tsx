@@ -2,13 +2,13 @@ import { type ReactNode, type Ref, useRef } from 'react';
 import { isFill } from '@/domain/entry';
 import { amountsOf, homeAmountsOf } from '@/domain/forms/entryAmounts';
 import { type EntryContext, type EntryForm, storedUnitOf } from '@/domain/forms/entryFields';
-import { changeTariff } from '@/domain/forms/entryForm';
+import { type AmountName, changeAmount, changeTariff } from '@/domain/forms/entryForm';
 import { shownUnit } from '@/domain/units';
 import { useFormat, useTexts } from '@/i18n/context';
 import { Format } from '@/i18n/format';
 import { entryTexts } from '@/i18n/texts/entries';
 import { termTexts } from '@/i18n/texts/terms';
-import type { Form } from '@/state/form';
+import type { Binding, Form } from '@/state/form';
 import { Group } from '@/ui/Card';
 import { Columns } from '@/ui/Columns';
 import { Field, type FieldHandle } from '@/ui/Field';
@@ -58,6 +58,10 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
     );
   const typedIn = shownUnit(unit, context.units);
   const { tariffs } = context;
+  const bindAmount = (name: AmountName): Binding<string> => ({
+    ...bind(name),
+    onChange: (text) => form.change(changeAmount(values, name, text, context)),
+  });
   const isCharge = values.type === 'charge';
   return (
     <>
@@ -89,7 +93,7 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
           suggested={format.field.quantity(quantity, typedIn)}
           hint={quantityEstimated ? texts.estimatedHint : null}
           onNext={() => priceField.current?.focus()}
-          {...bind('quantity')}
+          {...bindAmount('quantity')}
         />
         <Field
           ref={priceField}
@@ -100,7 +104,7 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
             unitPrice !== null && values.unitPrice ? `= ${format.unitPrice(unitPrice, unit)}` : null
           }
           onNext={() => totalField.current?.focus()}
-          {...bind('unitPrice')}
+          {...bindAmount('unitPrice')}
         />
       </Columns>
       <Field
@@ -109,7 +113,7 @@ export function AmountFields({ form, context, firstField }: Props): ReactNode {
         unit={currency}
         suggested={format.field.money(totalCost)}
         hint={totalHint}
-        {...bind('totalCost')}
+        {...bindAmount('totalCost')}
       />
       {isCharge && !values.monthlyTotal && (
         <Columns>
