@@ -176,7 +176,9 @@ test('a file that both phones imported counts once, and keeps a receipt that one
   const after = await readSnapshot(one.db);
   expect(after.Entry.map(({ totalCost }) => totalCost).sort()).toEqual([200, 200, 6300, 7000]);
   expect(after.Receipt).toHaveLength(4);
-  expect(await contentsOf(other)).toEqual(await contentsOf(one));
+  expect(await idsOf(other)).toEqual(await idsOf(one));
+  const importsOf = (rows: typeof after) => rows.Entry.map(({ importId }) => importId).sort();
+  expect(importsOf(after)).toEqual(importsOf(before));
   const preview = await changesBetween(await renamedAsIn(after, before), after);
   expect(preview.flatMap(({ deleted }) => deleted)).toEqual([]);
 });

@@ -60,7 +60,11 @@ export async function mergeSnapshots(
         const isTwin =
           table === 'Vehicle' && choices.same.some((twin) => twin.theirs === original.id);
         const winner = !rival ? row : isTwin ? combined(rival.row, row) : newerOf(rival.row, row);
-        candidates.set(row.id, { table, row: winner, isKept: isKept || Boolean(rival?.isKept) });
+        candidates.set(row.id, {
+          table,
+          row: withImportOf(rival?.row, winner),
+          isKept: isKept || Boolean(rival?.isKept),
+        });
       });
     }
   }
@@ -131,4 +135,11 @@ function combined(a: AnyRecord, b: AnyRecord): AnyRecord {
     ...Object.fromEntries(filled),
     updatedAt: newer.updatedAt + 1,
   };
+}
+
+/** An entry that both devices imported stays part of this one's import, which can then undo it. */
+function withImportOf(mine: AnyRecord | undefined, row: AnyRecord): AnyRecord {
+  return mine && 'importId' in mine && 'importId' in row && mine.importId !== row.importId
+    ? { ...row, importId: mine.importId }
+    : row;
 }
