@@ -131,3 +131,19 @@ test('a digit typed at once is kept, and typing replaces a worked-out total', as
   await page.keyboard.type('70');
   await expect(app.field('Total')).toHaveValue('70');
 });
+
+test('a question is answered neither by a held Enter key nor after the browser went back', async ({
+  app,
+  page,
+}) => {
+  await app.open({ Vehicle, Entry });
+  await app.press(/^Tax/);
+  await app.control('Delete').press('Enter');
+  const question = app.text('Delete this entry?');
+  await expect(question).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(question).toBeVisible();
+  await page.goBack();
+  await expect(question).toBeHidden();
+  expect(await app.rows('Entry')).toHaveLength(3);
+});

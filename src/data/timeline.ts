@@ -23,8 +23,8 @@ export type TimelineEntry = Pick<Entry, (typeof SHOWN)[number]>;
 
 export interface TimelinePage {
   entries: TimelineEntry[];
-  /** Cents by month, of all that the filter matches. */
-  monthTotals: Record<number, number>;
+  /** Cents by month, of all that the filter matches. Null where nothing has a price. */
+  monthTotals: Record<number, number | null>;
 }
 
 /** The first page is short, to show soon. Later ones are longer, since a write rereads them all. */
@@ -74,7 +74,7 @@ export async function readTimelinePage(
   const totals = await matching
     .select([
       sql<string>`strftime('%Y-%m', dateTime / 1000.0 + utcOffset * 60, 'unixepoch')`.as('month'),
-      sql<number>`total(totalCost)`.as('cents'),
+      sql<number | null>`sum(totalCost)`.as('cents'),
     ])
     .where('dateTime', '>', monthRange(Math.min(...months)).from - DAY)
     .where('dateTime', '<', monthRange(Math.max(...months)).to + DAY)

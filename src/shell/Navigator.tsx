@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo, useRef } from 'react';
 import { Platform } from 'react-native';
 import { OnboardingScreen } from '@/features/onboarding/OnboardingScreen';
 import { useTexts } from '@/i18n/context';
@@ -9,6 +9,7 @@ import { termTexts } from '@/i18n/texts/terms';
 import { type RouteList, useNavigate } from '@/state/routes';
 import { useSession } from '@/state/session';
 import { Button } from '@/ui/Button';
+import { useDialogs } from '@/ui/dialogs';
 import { useColors, useScheme } from '@/ui/theme';
 import { browserLinking } from './addresses';
 import { Covered, presentation } from './Covered';
@@ -80,6 +81,8 @@ export const Navigator = memo(function Navigator({
 }): ReactNode {
   const { appName } = useTexts(termTexts);
   const colors = useColors();
+  const { dismissQuestions } = useDialogs();
+  const lastDepth = useRef(0);
   const dark = useScheme() === 'dark';
   const theme = useMemo((): Theme => {
     const { accent, background, surface, text, separator, danger } = colors;
@@ -91,6 +94,11 @@ export const Navigator = memo(function Navigator({
     <NavigationContainer
       theme={theme}
       linking={linking}
+      onStateChange={(state) => {
+        const depth = state?.routes.length ?? 0;
+        if (depth < lastDepth.current) dismissQuestions();
+        lastDepth.current = depth;
+      }}
       documentTitle={{ formatter: () => appName }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, presentation }} screenLayout={guarded}>

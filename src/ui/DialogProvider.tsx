@@ -34,6 +34,12 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       confirmDelete: (title, message) =>
         confirm({ title, message, action: commonTexts[language].delete, danger: true }),
       notify: setNotice,
+      dismissQuestions: () =>
+        setQuestions((open) => {
+          const asked = open.filter(({ answers }) => answers.length > 0);
+          for (const { resolve } of asked) resolve(DISMISSED);
+          return asked.length > 0 ? open.filter((one) => !asked.includes(one)) : open;
+        }),
       showFailure(error) {
         const { failedTitle: title, ok: dismiss } = commonTexts[language];
         void ask({ title, message: describeFailure(error, language), answers: [], dismiss });

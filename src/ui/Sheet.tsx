@@ -43,6 +43,8 @@ export function Sheet({ title, onClose, children, alert }: Props): ReactNode {
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           />
           <View
+            // It takes a browser's focus first, so that a held Enter key answers no question.
+            tabIndex={alert ? -1 : undefined}
             style={[
               styles.sheet,
               { backgroundColor: colors.background, borderColor: colors.separator },
@@ -74,6 +76,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.l,
     borderWidth: 1,
     overflow: 'hidden',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   header: { paddingLeft: space.l, paddingRight: space.xs, paddingTop: space.xs },
   title: { paddingVertical: space.m },

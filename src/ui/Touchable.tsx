@@ -24,8 +24,8 @@ const styles = StyleSheet.create({
 });
 const TOGGLE_ROLES: unknown[] = ['checkbox', 'radio', 'switch', 'tab'];
 
-/** The last press, if it began some work. That may move another control under the finger. */
-let lastStart: { control: object; tap: Tap } | undefined;
+/** A press may move another control under the finger, which a double tap must not reach. */
+let lastPress: { control: object; tap: Tap } | undefined;
 
 export function Touchable({ onPress, style, children, ...rest }: TouchableProps): ReactNode {
   const { showFailure } = useDialogs();
@@ -35,12 +35,12 @@ export function Touchable({ onPress, style, children, ...rest }: TouchableProps)
 
   const press = (event?: GestureResponderEvent): void => {
     if (running.current) return;
-    const [tap, before] = [event?.nativeEvent, lastStart];
-    lastStart = undefined;
+    const [tap, before] = [event?.nativeEvent, lastPress];
+    lastPress = undefined;
     if (tap && before && before.control !== running && isSecondTap(before.tap, tap)) return;
+    lastPress = tap && { control: running, tap };
     const result = onPress();
     if (!(result instanceof Promise)) return;
-    lastStart = tap && { control: running, tap };
     running.current = true;
     setBusy(true);
     void result.catch(showFailure).finally(() => {

@@ -26,6 +26,8 @@ export interface Dialogs {
   confirmDelete: (title: string, message?: string) => Promise<boolean>;
   /** A short line at the bottom that goes away by itself. */
   notify: (notice: Notice) => void;
+  /** For when their screen has gone, as after a browser's Back. Failures stay. */
+  dismissQuestions: () => void;
   showFailure: (error: unknown) => void;
 }
 

@@ -5,6 +5,7 @@ import type { Due } from '@/domain/reminderDue';
 import { localTimeAt } from '@/domain/time';
 import type { Vehicle } from '@/domain/vehicle';
 import { useTexts } from '@/i18n/context';
+import { commonTexts } from '@/i18n/texts/common';
 import { reminderTexts } from '@/i18n/texts/reminders';
 import { useNavigate } from '@/state/routes';
 import { useSession, useVehicleFormat } from '@/state/session';
@@ -31,8 +32,14 @@ export function ReminderRow({ due, vehicle }: { due: Due; vehicle: Vehicle }): R
   const { markDone, snooze } = useReminderActions(vehicle);
   const isOtherVehicle = useSession().active?.id !== vehicle.id;
   const isUnscheduled = reminder.state === 'notScheduled' && due.at !== null;
+  const { sold } = useTexts(commonTexts);
+  const hasEndedBySale = status === 'done' && reminder.state !== 'done';
   const label =
-    status === 'upcoming' ? isUnscheduled && texts.status.notScheduled : texts.status[status];
+    status === 'upcoming'
+      ? isUnscheduled && texts.status.notScheduled
+      : hasEndedBySale
+        ? sold
+        : texts.status[status];
   const snoozed =
     status === 'snoozed' && texts.until(format.date(localTimeAt(reminder.snoozedUntil ?? 0)));
   const when = status === 'done' ? texts.wasDue(whenOf(due, format)) : whenOf(due, format);

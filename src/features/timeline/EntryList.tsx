@@ -56,7 +56,7 @@ export const EntryList = memo(function EntryList(props: Props): ReactNode {
             {format.month(item.month)}
           </Text>
           <Text variant="caption" color="muted" bold>
-            {format.money(item.total)}
+            {item.total !== null && format.money(item.total)}
           </Text>
         </Row>
       ),

@@ -86,6 +86,7 @@ export function SelectionActions({
           <Button
             kind="secondary"
             label={texts.move}
+            style={{ paddingHorizontal: 0 }}
             disabled={disabled}
             onPress={() => setSheet('move')}
           />
@@ -112,7 +113,10 @@ export function SelectionActions({
       {sheet === 'type' && (
         <ChoiceSheet<EntryType | null>
           label={texts.changeType}
-          choices={choicesOf(entryTypesOf(vehicle), terms.entryType)}
+          choices={choicesOf(
+            entryTypesOf(vehicle).filter((type) => type !== 'reading'),
+            terms.entryType,
+          )}
           value={null}
           onChange={retype}
           onClose={() => setSheet(null)}

@@ -18,7 +18,7 @@ import { localTimeOf, monthOf } from '@/domain/time';
 import { useStore } from '@/state/store';
 
 export type TimelineItem =
-  | { key: string; kind: 'month'; month: number; total: number }
+  | { key: string; kind: 'month'; month: number; total: number | null }
   | { key: string; kind: 'entry'; entry: TimelineEntry };
 
 const TIMELINE = 'timeline';
@@ -35,7 +35,7 @@ function withMonthHeaders(pages: TimelinePage[]): TimelineItem[] {
           key: `above ${entry.id}`,
           kind: 'month',
           month,
-          total: monthTotals[month] ?? 0,
+          total: monthTotals[month] ?? null,
         });
       shownMonth = month;
       items.push({ key: entry.id, kind: 'entry', entry });
