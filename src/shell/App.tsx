@@ -1,4 +1,5 @@
 import {
+  notifyManager,
   QueryClient,
   QueryClientProvider,
   skipToken,
@@ -16,6 +17,9 @@ import { Appearance } from './Appearance';
 import { Navigator } from './Navigator';
 import { deviceSettings, openStore } from './openStore';
 import { OpenElsewhere, StartFailure } from './StartScreens';
+
+// By default the cache tells the screens on a timer, which costs a frame after a tap.
+notifyManager.setScheduler(queueMicrotask);
 
 function createQueryClient(): QueryClient {
   // Only a write changes what was read, and the network plays no part.
