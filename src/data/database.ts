@@ -37,6 +37,8 @@ export function createDb(native: Connection): Db {
       await run('pragma foreign_keys = on');
       // No other connection exists, so SQLite need not check the file before each statement.
       await run('pragma locking_mode = exclusive');
+      // Up to 64 MB, so that a change to a whole long log does not write its indexes many times over.
+      await run('pragma cache_size = -65536');
     },
     acquireConnection: () => Promise.resolve(connection),
     releaseConnection: () => Promise.resolve(),

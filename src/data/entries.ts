@@ -4,17 +4,14 @@ import type { Neighbours } from '@/domain/entryWarnings';
 import { type Entry, isFill, type Receipt } from '@/domain/entry';
 import type { Db } from './database';
 import { dropDrafts } from './drafts';
-import { deleteRecords, listOf, saveRecords } from './records';
+import { batches, deleteRecords, listOf, saveRecords } from './records';
+import { readEntries } from './snapshot';
 import type { Store } from './store';
 import { pathsOf, removeUnusedFiles } from './storedFiles';
 import { readFactors } from './tariffs';
 
-function readEntries(db: Db, ids: readonly string[]): Promise<Entry[]> {
-  return db.selectFrom('Entry').selectAll().where('id', 'in', listOf(ids)).execute();
-}
-
 export async function readEntry(db: Db, id: string): Promise<Entry | null> {
-  return (await readEntries(db, [id]))[0] ?? null;
+  return (await db.selectFrom('Entry').selectAll().where('id', '=', id).executeTakeFirst()) ?? null;
 }
 
 export function readReceipts(db: Db, entryIds: readonly string[]): Promise<Receipt[]> {
@@ -44,7 +41,7 @@ export function changeEntries(
 ): Promise<FormerEntries> {
   return db.transaction().execute(async (trx) => {
     const entries = await readEntries(trx, ids);
-    await writeEntries(trx, entries.map(change), now());
+    for (const some of batches(entries)) await writeEntries(trx, some.map(change), now());
     return { entries, receipts: [] };
   });
 }
@@ -69,7 +66,7 @@ export function deleteEntries({ db, now }: Store, ids: readonly string[]): Promi
 
 export async function restoreEntries({ db, now }: Store, deleted: FormerEntries): Promise<void> {
   await db.transaction().execute(async (trx) => {
-    await saveRecords(trx, 'Entry', deleted.entries, now());
+    for (const some of batches(deleted.entries)) await saveRecords(trx, 'Entry', some, now());
     await saveRecords(trx, 'Receipt', deleted.receipts, now());
   });
 }

@@ -1,4 +1,5 @@
-import { type QueryResult, sql } from 'kysely';
+import { type QueryResult, type RawBuilder, sql } from 'kysely';
+import type { Entry } from '@/domain/entry';
 import {
   emptySnapshot,
   OWN_TABLES,
@@ -8,6 +9,7 @@ import {
 } from '@/domain/records';
 import { decodeRow } from './columns';
 import { type Db, started } from './database';
+import { batches, listOf } from './records';
 
 const PAGE_ROWS = 2000;
 
@@ -20,16 +22,19 @@ export async function columnsOf(db: Db, table: string): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-/** A page is one JSON text, with an array for each row: many times quicker than row by row. */
+/** One JSON text, with an array for each row: many times quicker than row by row. */
+function packedRows(columns: readonly string[]): RawBuilder<string> {
+  return sql`json_group_array(json_array(${sql.join(columns.map((name) => sql.id(name)))}))`;
+}
+
 export async function eachPackedPage(
   db: Db,
   table: string,
   columns: readonly string[],
   take: (packed: string) => Promise<void> | void,
 ): Promise<void> {
-  const values = sql.join(columns.map((name) => sql.id(name)));
   const query = sql`
-    select json_group_array(json_array(${values})) as packed, max(position) as last, count(*) as count
+    select ${packedRows(columns)} as packed, max(position) as last, count(*) as count
     from (select rowid as position, * from ${sql.id(table)} where rowid > ?
       order by rowid limit ?)`.compile(db);
   const readPage = (after: number): Promise<QueryResult<Page>> =>
@@ -44,6 +49,36 @@ export async function eachPackedPage(
   }
 }
 
+function unpacker(
+  columns: string[],
+  emptyFields: 'null' | 'leftOut',
+): (packed: string) => object[] {
+  const blank = Object.fromEntries(columns.map((name) => [name, null]));
+  const unpack = (values: unknown[]): object => {
+    const row: Record<string, unknown> = emptyFields === 'null' ? { ...blank } : {};
+    columns.forEach((name, at) => {
+      if (values[at] !== null) row[name] = values[at];
+    });
+    return decodeRow(row);
+  };
+  return (packed) => (JSON.parse(packed) as unknown[][]).map(unpack);
+}
+
+export async function readEntries(db: Db, ids: readonly string[]): Promise<Entry[]> {
+  const columns = await columnsOf(db, 'Entry');
+  const unpack = unpacker(columns, 'null');
+  const entries: object[] = [];
+  for (const some of batches(ids)) {
+    const { packed } = await db
+      .selectFrom('Entry')
+      .select(packedRows(columns).as('packed'))
+      .where('id', 'in', listOf(some))
+      .executeTakeFirstOrThrow();
+    entries.push(...unpack(packed));
+  }
+  return entries as Entry[];
+}
+
 type Take<Row> = (rows: Row[]) => Promise<void> | void;
 
 /** Hands over all rows of a table. Leaving out their empty fields is much quicker. */
@@ -56,17 +91,8 @@ export async function eachRowPage(
   const columns = (await columnsOf(db, table)).filter(
     (name) => table !== 'Settings' || name !== 'id',
   );
-  const blank = Object.fromEntries(columns.map((name) => [name, null]));
-  const unpack = (values: unknown[]): object => {
-    const row: Record<string, unknown> = emptyFields === 'null' ? { ...blank } : {};
-    columns.forEach((name, at) => {
-      if (values[at] !== null) row[name] = values[at];
-    });
-    return decodeRow(row);
-  };
-  await eachPackedPage(db, table, columns, (packed) =>
-    take((JSON.parse(packed) as unknown[][]).map(unpack)),
-  );
+  const unpack = unpacker(columns, emptyFields);
+  await eachPackedPage(db, table, columns, (packed) => take(unpack(packed)));
 }
 
 export function eachPage<Table extends OwnTable>(
