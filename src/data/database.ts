@@ -8,6 +8,7 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
+import { pause } from '@/domain/pause';
 import type { Connection } from '@/platform/database.types';
 import { decodeRow, encodeValue } from './columns';
 import type { Tables } from './tables';
@@ -64,5 +65,5 @@ export function createDb(native: Connection): Db {
  */
 export function started(query: Promise<unknown>): Promise<void> {
   query.catch(() => undefined);
-  return new Promise((resume) => setTimeout(resume));
+  return pause();
 }

@@ -1,3 +1,5 @@
+import { pause } from './pause';
+
 const SLICE_MS = 20;
 const ITEMS_AT_ONCE = 500;
 
@@ -7,7 +9,7 @@ export function pacer(onProgress?: (share: number) => void): (share: number) => 
   return async (share) => {
     if (Date.now() - resumedAt < SLICE_MS) return;
     onProgress?.(share);
-    await new Promise((resume) => setTimeout(resume));
+    await pause();
     resumedAt = Date.now();
   };
 }
