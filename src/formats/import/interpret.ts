@@ -247,7 +247,9 @@ export async function interpret(
       if (countsTrips) withTrips.push(result);
     });
     markGaps(rows.slice(firstRow), lost);
-    for (const { line, reason } of lost) skipped.push({ line, reason, ...sheet });
+    // A line that holds several entries is listed once.
+    for (const [line, reason] of new Map(lost.map((one) => [one.line, one.reason])))
+      skipped.push({ line, reason, ...sheet });
   }
   if (file.source === handKept) splitBySheet(rows);
   const trips = new Map<string, FileEntry[]>();
