@@ -149,8 +149,7 @@ export async function planImport(
   const detectors = new Map<string, ReturnType<typeof duplicateDetector>>();
   const shares: Share[] = [];
   for (const [nameInFile, own] of groups) {
-    await pace(1);
-    const drive = driveOf(own);
+    const drive = await driveOf(own, stage(pace, 1, 1));
     const facts = file.vehicles.find(({ name }) => name === nameInFile);
     const details = detailsOf(facts, own, volumeUnit, drive?.fuelType === 'cng');
     const name = /^\d*$/.test(nameInFile)

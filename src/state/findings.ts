@@ -11,9 +11,13 @@ interface Checked {
   entryCount: number;
 }
 
+const ENTRIES_SUMMED_PER_MS = 400;
+
 async function check(analysis: Analysis): Promise<Checked> {
   // The rules are not needed for the first screen, so they stay out of the start bundle.
   const { checkInSteps } = await import('@/domain/check/checkLog');
+  // The figures wait for the same analysis, and get about the time that they need to go first.
+  await new Promise((resume) => setTimeout(resume, analysis.log.length / ENTRIES_SUMMED_PER_MS));
   return { findings: await runPaced(checkInSteps(analysis)), entryCount: analysis.log.length };
 }
 

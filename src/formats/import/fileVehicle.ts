@@ -1,6 +1,7 @@
 import type { DrivingFuel } from '@/domain/entry';
 import { LIMITS } from '@/domain/limits';
 import { parseTypedNumber } from '@/domain/numberText';
+import { eachPaced, type Pace } from '@/domain/pacer';
 import { dayOf, localTimeOf } from '@/domain/time';
 import { storeQuantity, type VolumeUnit } from '@/domain/units';
 import type { Vehicle } from '@/domain/vehicle';
@@ -50,16 +51,17 @@ export function detailsOf(
 }
 
 /** Null if the rows hold no fills. */
-export function driveOf(
+export async function driveOf(
   rows: readonly FileEntry[],
-): Pick<Vehicle, 'powertrain' | 'fuelType'> | null {
+  pace: Pace,
+): Promise<Pick<Vehicle, 'powertrain' | 'fuelType'> | null> {
   const fills = new Map<DrivingFuel, number>();
   let charges = false;
-  for (const { entry } of rows) {
+  await eachPaced(rows, pace, ({ entry }) => {
     charges ||= entry.type === 'charge';
     const fuel = entry.fuelType ?? 'petrol';
     if (entry.type === 'fuel' && fuel !== 'adblue') fills.set(fuel, (fills.get(fuel) ?? 0) + 1);
-  }
+  });
   const [fuelType] = [...fills].sort((a, b) => b[1] - a[1])[0] ?? [];
   if (!fuelType) return charges ? { powertrain: 'electric', fuelType: null } : null;
   return { powertrain: charges ? 'hybrid' : fuelType === 'diesel' ? 'diesel' : 'petrol', fuelType };
