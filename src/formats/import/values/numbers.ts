@@ -7,8 +7,8 @@ const AFFIXED =
   /^(\(?)([-−–]?)\s*([^\d\s.,+−–-]{0,4}\.?)\s*([+−–-]?[\d.,](?:[\d.,'’\s]*\d)?[.,]?)(?:e([+-]?\d\d?))?(?:(?<=[.,])[-–]+)?\s*([^\d]{0,16}?)(-?)\)?$/i;
 const KNOWN_AFFIX =
   /^(|[€£$¥₹₽%p]|[a-z]{1,2}\$|[a-z]{3}|euro|k[cč]|z[lł]|kr|s?fr|ft|ct|km|mi|miles|meilen|l|lit(er|re)s?|kg|((us|uk|imp) ?)?gal(lons?)?|л|км)\.?( ?\/ ?\p{L}{1,6})?$|^\/ ?\p{L}{1,6}$/iu;
-/** One mark, and three digits after it. */
-const FITS_BOTH = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+/** No mark, or one with three digits after it. */
+const FITS_BOTH = /^[^.,]*$|^[^\d.,]*[1-9]\d{0,2}[.,]\d{3}[^\d.,]*$/;
 
 interface Split {
   digits: string;
@@ -38,8 +38,8 @@ export function splitNumber(text: string): Cell<Split> {
 export function markOf(texts: readonly string[]): DecimalMark | null {
   let [lead, looked] = [0, 0];
   for (const text of texts) {
+    if (FITS_BOTH.test(text)) continue;
     const digits = splitNumber(text)?.digits ?? '';
-    if (!/[.,]/.test(digits) || FITS_BOTH.test(digits)) continue;
     lead += Number(parseNumber(digits, '.') !== null) - Number(parseNumber(digits, ',') !== null);
     if (++looked > 200) break;
   }
