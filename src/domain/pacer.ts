@@ -21,6 +21,11 @@ export function stage(pace: Pace, from: number, to: number): Pace {
   return (share) => pace(from + (to - from) * share);
 }
 
+/** For one of `count` equal parts of the work. */
+export function nthStage(pace: Pace, index: number, count: number): Pace {
+  return stage(pace, index / count, (index + 1) / count);
+}
+
 /** `Array.forEach` for long lists. */
 export async function eachPaced<Item>(
   items: readonly Item[],

@@ -1,7 +1,7 @@
 import { isFill } from '@/domain/entry';
 import { type Exact, fraction, round, SCALE, times } from '@/domain/exact';
 import { importKeyOf } from '@/domain/importDuplicates';
-import { eachPaced, type Pace, stage } from '@/domain/pacer';
+import { eachPaced, nthStage, type Pace, stage } from '@/domain/pacer';
 import {
   DISTANCE_UNITS,
   type DistanceUnit,
@@ -189,7 +189,7 @@ export async function interpret(
   const parts: ReadPart[] = [];
   for (const [index, original] of file.parts.entries()) {
     const part = { ...original, columns: answers.mappings?.[index] ?? original.columns };
-    const own = stage(pace, index / file.parts.length / 2, (index + 1) / file.parts.length / 2);
+    const own = nthStage(stage(pace, 0, 0.5), index, file.parts.length);
     parts.push(await (original.source === handKept ? readHandKept : readPart)(part, usual, own));
   }
   // One table of a file settles the order for the others.

@@ -1,4 +1,4 @@
-import { type Pace, stage } from '@/domain/pacer';
+import { nthStage, type Pace, stage } from '@/domain/pacer';
 import { checkSize, Refusal } from '../refusal';
 import type { Sheet } from '../source';
 import { textRows } from './rows';
@@ -23,7 +23,7 @@ export async function readSheets(bytes: Uint8Array, pace: Pace): Promise<Sheet[]
   if (members.size === 0) throw new Refusal('notText');
   const sheets: Sheet[] = [];
   for (const [name, member] of members) {
-    const own = stage(reading, sheets.length / members.size, (sheets.length + 1) / members.size);
+    const own = nthStage(reading, sheets.length, members.size);
     sheets.push({ name, rows: await textRows(member, own) });
   }
   return sheets;

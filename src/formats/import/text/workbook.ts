@@ -4,7 +4,7 @@ import parseSpreadsheetContents, {
   type ParseXml,
 } from '@workbook-reader/xlsx/parseSpreadsheetContents';
 import parseXmlStream from '@workbook-reader/xml/parseXmlStream';
-import { eachPaced, type Pace, stage } from '@/domain/pacer';
+import { eachPaced, nthStage, type Pace, stage } from '@/domain/pacer';
 import { Refusal } from '../refusal';
 import type { Row, Sheet } from '../source';
 
@@ -63,11 +63,7 @@ export async function workbookSheets(
   const sheets: Sheet[] = [];
   for (const { sheet, data } of parsed) {
     const rows: Row[] = [];
-    const own = stage(
-      converting,
-      sheets.length / parsed.length,
-      (sheets.length + 1) / parsed.length,
-    );
+    const own = nthStage(converting, sheets.length, parsed.length);
     await eachPaced(data, own, (values, index) => {
       const cells = values.map(cellText);
       if (cells.some(Boolean)) rows.push({ line: index + 1, cells });
