@@ -480,3 +480,12 @@ test.each([
   const { vehicles } = await importFile(workbook({ [one]: log(1000), [other]: log(90_000) }));
   expect(vehicles.map(({ name }) => name)).toEqual(names);
 });
+
+test.each([
+  ['TankFull', false],
+  ['Completely filled', false],
+  ['Öl nachgefüllt', true],
+])('a "no" under %s leaves the fill full: %s', async (header, fullFill) => {
+  const { entries } = await importFile(`Date,Litres,Total,${header}\n2026-03-01,10,18,no`);
+  expect(entries).toMatchObject([{ fullFill }]);
+});

@@ -30,7 +30,7 @@ const HEADERS: [Role, RegExp][] = [
   ],
   ['solarShare', /^(?!.*kwh).*(solar|sonne|\bpv\b)/],
   ['missed', /missed|vergessen|verpasst|lucke/],
-  ['full', /\bfull|isfull|voll(?!kasko|kosten)|^(tank )?filled|plein|lleno|pieno|полн/],
+  ['full', /(?<!nachge|nach)full|voll(?!kasko|kosten)|^(?!gal|lit).*filled|plein|lleno|pieno|полн/],
   ['partial', /partial|teil(tank|betank)/],
   ['currency', /^(currency|wahrung|waehrung|devise|moneda|valuta)$/],
   ['distanceUnit', /^(distance|odometer) unit$/],
